@@ -1,0 +1,24 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { Provider } from 'react-redux';
+import { store } from '../redux/store';
+import { queryClient } from './queryClient';
+import { startSession } from './session';
+
+export function DataProvider({ children }) {
+  useEffect(() => {
+    const stop = startSession();
+    const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => {
+      focus?.remove();
+      stop();
+    };
+  }, []);
+
+  return (
+    <Provider store={store}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </Provider>
+  );
+}
