@@ -1,0 +1,151 @@
+import { createProgramInfo, setUniforms } from 'twgl.js';
+import { LAYER } from '../../protocol.js';
+import { LOOKS_WIDTH, channelsOf } from '../Looks.js';
+import { REST_PIXELS, chooseDetail } from '../scene/detail.js';
+import { MeshCache } from './MeshCache.js';
+import { Outline } from './Outline.js';
+import { shaderSources } from './shaders.js';
+
+const HAZE = 0.3;
+const GHOST_WASH = 0.94;
+const EDGE_INK = [0.52, 1];
+const CAP_INK = [0.4, 1];
+const NO_INK = [1, 0];
+/** The outline's outer band and the gap inside it, in CSS pixels. */
+const OUTLINE_WIDTHS = [4, 1.25];
+
+const unitColor = (color) => channelsOf(color).map((channel) => channel / 255);
+
+/** Draws frames. It owns everything on the graphics card, and is made anew when the context comes back. */
+export class Renderer {
+  #programs = new Map();
+  #looksVersion = -1;
+  #texture;
+  #scene = null;
+  #meshes = null;
+  #outline = null;
+  #shared = null;
+  #cut = false;
+
+  constructor(gl) {
+    this.gl = gl;
+    this.#texture = gl.createTexture();
+    gl.bindTexture(gl.TEXTURE_2D, this.#texture);
+    gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, gl.NEAREST);
+    gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MAG_FILTER, gl.NEAREST);
+    gl.enable(gl.POLYGON_OFFSET_FILL);
+    this.#program('lit');
+    this.#program('flat');
+  }
+
+  draw({ scene, view, looks, section, theme, pixels }) {
+    const { gl } = this;
+    this.#adopt(scene, looks);
+    const meshes = this.#meshes.meshesFor(chooseDetail(scene, view, pixels, section));
+    for (const mesh of meshes) {
+      if (mesh.looksVersion !== looks.version) mesh.layers = looks.layersOf(mesh.members);
+      mesh.looksVersion = looks.version;
+    }
+    this.#cut = Boolean(section);
+    this.#shared = {
+      ...frameUniforms(view, theme),
+      looks: this.#texture,
+      plane: section?.plane ?? [0, 0, 0, 0],
+    };
+    const moving = pixels > REST_PIXELS;
+
+    gl.viewport(0, 0, gl.drawingBufferWidth, gl.drawingBufferHeight);
+    gl.clearColor(...this.#shared.backdrop, 1);
+    gl.clear(gl.COLOR_BUFFER_BIT | gl.DEPTH_BUFFER_BIT);
+    let covered = false;
+    for (const layer of [LAYER.ghost, LAYER.solid, LAYER.selected]) {
+      const present = meshes.filter((mesh) => mesh.layers & (1 << layer));
+      if (present.length === 0) continue;
+      // Each layer shows through those below it. That needs no blending, which a deep model would saturate.
+      if (covered) gl.clear(gl.DEPTH_BUFFER_BIT);
+      covered = true;
+      if (layer === LAYER.selected) this.#drawOutline(looks, view, theme, moving);
+      const wash = [...unitColor(theme.ghost), layer === LAYER.ghost ? GHOST_WASH : 0];
+      this.#drawLayer(present, { layer, wash, ...(layer === LAYER.selected && { haze: [0, 0, 0] }) }, moving);
+    }
+  }
+
+  #adopt(scene, looks) {
+    const { gl } = this;
+    if (scene !== this.#scene) {
+      this.#meshes?.dispose();
+      this.#outline?.dispose();
+      this.#scene = scene;
+      this.#meshes = new MeshCache(gl, scene);
+      this.#outline = new Outline(gl, scene);
+    }
+    if (looks.version === this.#looksVersion) return;
+    this.#looksVersion = looks.version;
+    const rows = looks.texels.length / 4 / LOOKS_WIDTH;
+    gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA8, LOOKS_WIDTH, rows, 0, gl.RGBA, gl.UNSIGNED_BYTE, looks.texels);
+  }
+
+  #drawLayer(meshes, uniforms, moving) {
+    const { gl } = this;
+    const drawFaces = (culled, offset) => {
+      gl.cullFace(culled);
+      gl.polygonOffset(offset, offset * 2);
+      for (const mesh of meshes) mesh.draw(gl.TRIANGLES, 0, mesh.runs.triangles);
+    };
+    gl.enable(gl.DEPTH_TEST);
+    gl.enable(gl.CULL_FACE);
+    this.#use('lit', uniforms);
+    drawFaces(gl.BACK, 1);
+
+    const flat = this.#use('flat', { ...uniforms, ink: NO_INK });
+    for (const { draw, runs } of meshes)
+      draw(gl.LINES, runs.triangles, runs.lines + (moving ? 0 : runs.dots));
+    setUniforms(flat, { ink: EDGE_INK });
+    for (const { draw, runs } of meshes) draw(gl.LINES, runs.triangles + runs.lines + runs.dots, runs.edges);
+    if (!this.#cut) return;
+    // The inside of a solid shows only where the plane opens it, and there it reads as the cut face.
+    setUniforms(flat, { ink: CAP_INK });
+    drawFaces(gl.FRONT, 2);
+  }
+
+  #drawOutline(looks, view, theme, moving) {
+    const { gl } = this;
+    this.#outline.prepare(looks, view, moving);
+    gl.disable(gl.DEPTH_TEST);
+    gl.disable(gl.CULL_FACE);
+    [theme.selection, theme.background].forEach((color, band) => {
+      const reach = [view.size.width, view.size.height].map((length) => (2 * OUTLINE_WIDTHS[band]) / length);
+      this.#use('outline', { color: unitColor(color), reach });
+      this.#outline.draw();
+    });
+  }
+
+  #program(kind) {
+    const key = `${kind} ${this.#cut}`;
+    if (!this.#programs.has(key))
+      this.#programs.set(key, createProgramInfo(this.gl, shaderSources(kind, this.#cut)));
+    return this.#programs.get(key);
+  }
+
+  #use(kind, uniforms) {
+    const program = this.#program(kind);
+    this.gl.useProgram(program.program);
+    setUniforms(program, { ...this.#shared, ...uniforms });
+    return program;
+  }
+}
+
+function frameUniforms(view, theme) {
+  const { right, back, up, size, near, far } = view;
+  // From above and over the viewer's left shoulder, so that top, web and end never match.
+  const light = back.clone().multiplyScalar(0.42).addScaledVector(right, -0.42).addScaledVector(up, 0.2);
+  light.z += 0.55;
+  return {
+    matrix: view.matrix.elements,
+    target: view.pose.target,
+    light: light.normalize().toArray(),
+    pixel: [view.metresPerPixel, 2 / (size.width * size.pixelRatio)],
+    haze: [near + (far - near) * 0.2, HAZE / ((far - near) * 0.8), HAZE],
+    backdrop: unitColor(theme.background),
+  };
+}

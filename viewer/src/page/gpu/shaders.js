@@ -1,0 +1,104 @@
+import { LOOKS_WIDTH } from '../Looks.js';
+import { TAG } from '../scene/expand.js';
+
+const header = (defines) =>
+  `#version 300 es\n${defines.map((name) => `#define ${name}\n`).join('')}precision highp float;\n`;
+
+const VARYINGS = (way) => `
+${way} vec3 vColor;
+#ifdef LIT
+${way} vec4 vSurface;
+#endif
+#ifdef CUT
+${way} float vBeyond;
+#endif
+`;
+
+const MEMBER_VERTEX = `
+layout(location = 0) in vec3 position;
+layout(location = 1) in uint tag;
+uniform mat4 matrix;
+uniform sampler2D looks;
+uniform float layer;
+uniform vec3 target;
+uniform vec2 pixel; // metres at one metre's depth, and clip units across
+uniform vec3 haze; // the depth where it starts, its gain a metre, its limit
+uniform vec3 backdrop;
+uniform vec4 wash; // a colour, and how much of it replaces the member's own
+uniform vec2 ink; // brightness, and how far it applies
+uniform vec4 plane;
+${VARYINGS('out')}
+void main() {
+  int member = int(tag & ${2 ** TAG.widthShift - 1}u);
+  vec4 look = texelFetch(looks, ivec2(member & ${LOOKS_WIDTH - 1}, member >> ${Math.log2(LOOKS_WIDTH)}), 0);
+  vec4 clip = matrix * vec4(position, 1.);
+  float depth = max(clip.w, .01);
+
+  // Facets a pixel wide would only shimmer, so a part that thin takes one tone, by the way it runs.
+  float pixels = exp2(float((tag >> ${TAG.widthShift}) & 255u) / 8.) * .001 / (depth * pixel.x);
+  float along = float((tag >> ${TAG.axisShift}) & 3u);
+  float tone = .98 - .11 * along;
+  float hazy = clamp((depth - haze.x) * haze.y, 0., haze.z);
+  vec3 color = mix(look.rgb, wash.rgb, wash.a);
+#ifdef LIT
+  float relief = clamp((pixels - 1.5) / 4.5, 0., 1.) * (1. - .75 * wash.a);
+  tone = mix(tone, .9, relief);
+  vSurface = vec4(position - target, relief * (1. - hazy));
+#else
+  tone = mix(tone, ink.x, clamp((pixels - 3.) / 9., 0., 1.) * ink.y);
+#endif
+  vColor = mix(color * mix(tone, 1., .7 * wash.a), backdrop, hazy);
+#ifdef CUT
+  vBeyond = dot(plane, vec4(position, 1.));
+#endif
+  clip.x += float(tag >> ${TAG.nudgeShift}) * 1.5 * pixel.y * clip.w;
+  gl_Position = abs(look.a * 255. - layer) < .5 ? clip : vec4(2., 2., 2., 1.);
+}`;
+
+const MEMBER_FRAGMENT = `
+uniform vec3 light;
+${VARYINGS('in')}
+out vec4 fragment;
+void main() {
+  vec3 color = vColor;
+#ifdef LIT
+  vec3 normal = normalize(cross(dFdx(vSurface.xyz), dFdy(vSurface.xyz)));
+  color *= 1. + vSurface.w * (dot(normal, light) * .44 - .16);
+#endif
+#ifdef CUT
+  if (vBeyond > 0.) discard;
+#endif
+  fragment = vec4(color, 1.);
+}`;
+
+// Each segment is a quad, widened on the screen, so the outline is as thick at any distance.
+const OUTLINE_VERTEX = `
+layout(location = 0) in vec3 position;
+layout(location = 1) in vec4 other; // the far end, and the side of the line
+uniform mat4 matrix;
+uniform vec2 reach; // half the outline's width, in clip units
+uniform vec3 color;
+uniform vec4 plane;
+${VARYINGS('out')}
+vec4 inFront(vec4 end, vec4 from) {
+  float a = end.z + end.w, b = from.z + from.w;
+  return a < 0. && b > 0. ? mix(end, from, a / (a - b)) : end;
+}
+void main() {
+  vec4 a = matrix * vec4(position, 1.), b = matrix * vec4(other.xyz, 1.);
+  vec4 here = inFront(a, b), there = inFront(b, a);
+  vec2 run = (here.xy / here.w - there.xy / there.w) / reach;
+  run = length(run) > 1e-4 ? normalize(run) : vec2(gl_VertexID % 4 < 2 ? 1. : -1., 0.);
+  here.xy += (run * .7 + vec2(-run.y, run.x) * other.w) * reach * here.w;
+  vColor = color;
+#ifdef CUT
+  vBeyond = dot(plane, vec4(position, 1.));
+#endif
+  gl_Position = vec4(here.xy, 0., here.w);
+}`;
+
+/** Vertex and fragment source. Discarding slows every pixel, so only a section's programs do it. */
+export function shaderSources(kind, cut) {
+  const start = header([...(kind === 'lit' ? ['LIT'] : []), ...(cut ? ['CUT'] : [])]);
+  return [start + (kind === 'outline' ? OUTLINE_VERTEX : MEMBER_VERTEX), start + MEMBER_FRAGMENT];
+}
