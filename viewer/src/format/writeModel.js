@@ -19,7 +19,7 @@ const toGrid = (metres) => Math.round(metres * STEPS_PER_METRE);
  * @param {import('./layout.js').Model} model
  * @returns {Buffer}
  */
-export function writeModel({ origin, serials, shapes, rotations, parts }) {
+export function writeModel({ origin, serials, shapes, rotations, parts }, { quick = false } = {}) {
   const out = new VarintWriter();
   out.unsigned(serials.length);
   serials.forEach((serial, index) => out.signed(serial - (serials[index - 1] ?? 0)));
@@ -39,7 +39,7 @@ export function writeModel({ origin, serials, shapes, rotations, parts }) {
   const header = Buffer.alloc(HEADER_BYTES);
   header.set([...MAGIC, VERSION]);
   header.writeUInt32LE(body.length, MAGIC.length + 1);
-  return Buffer.concat([header, gzipSync(body, { level: 9 })]);
+  return Buffer.concat([header, gzipSync(body, { level: quick ? 1 : 9 })]);
 }
 
 function writeShapes(out, shapes) {

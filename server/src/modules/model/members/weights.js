@@ -1,0 +1,105 @@
+import { FieldReader } from './FieldReader.js';
+
+const STEEL = 7850;
+const DENSITIES = [
+  [/steel|stahl|staal|acier|철골|강재/i, STEEL],
+  [/concrete|beton|béton|콘크리트|^C\d\d\/\d\d/i, 2400],
+  [/alumin|알루미늄/i, 2700],
+  [/glass?\b|유리/i, 2500],
+  [/timber|wood|holz|hout|bois|목재|^GL ?\d\d/i, 500],
+  [/epdm|rubber|neopren/i, 1200],
+];
+const POUND = 0.45359237;
+const UNITS = { kg: 1, g: 0.001, t: 1000, lb: POUND, lbs: POUND };
+const MAX_KG = 10_000_000;
+
+export const densityOf = (material) => DENSITIES.find(([names]) => names.test(material ?? ''))?.[1] ?? STEEL;
+
+/** A weight as a number and, if the text names one, the kilograms in its unit. */
+function parseWeight(value) {
+  if (typeof value === 'number') return { amount: value };
+  const [, digits, unit] = /^([\d.,]+) ?(kg|g|t|lbs?)?$/i.exec(value) ?? [];
+  if (!digits) return { amount: NaN };
+  const commaIsDecimal =
+    digits.lastIndexOf(',') > digits.lastIndexOf('.') && !/^\d{1,3}(,\d{3})+$/.test(digits);
+  const plain = commaIsDecimal ? digits.replaceAll('.', '').replace(',', '.') : digits.replaceAll(',', '');
+  return { amount: Number(plain), unit: UNITS[unit?.toLowerCase()] };
+}
+
+/** Works out members' weights: the sum of the parts, else the member's own figure, else from the volume. */
+export class Weigher {
+  /** The keys whose stated unit the geometry contradicts, with the factor that was applied. */
+  corrections = new Map();
+  #survey;
+  #densities = new Map();
+  #units;
+
+  constructor(survey, ranks) {
+    this.#survey = survey;
+    this.reader = new FieldReader(survey.properties, ranks, (value) => parseWeight(value).amount > 0);
+    const { keys, isMass } = survey.properties;
+    // A bare number is in kilograms, unless the whole file is in pounds.
+    const bare = Math.abs(survey.kilograms - POUND) < 0.001 ? POUND : 1;
+    this.#units = keys.map((key, index) =>
+      isMass[index] ? 1 : (UNITS[/[([](\w+)[)\]]$/.exec(key)?.[1].toLowerCase()] ?? bare),
+    );
+    this.#checkUnits();
+  }
+
+  /** @returns {{kg: number, estimated: boolean}} */
+  weigh(member) {
+    const own = this.reader.find(member.own);
+    const found = member.parts.map((part) => this.reader.find(part));
+    const everyPartHasOne = found.length > 0 && found.every(Boolean);
+    // Some templates repeat the assembly's figure on each of its parts.
+    const isOnlyOwn = (one) => one?.key !== own.key || one.value === own.value;
+    const ownIsChosen = own?.rank === 0 && found.every(isOnlyOwn);
+    const stated = everyPartHasOne && !ownIsChosen ? found : own && [own];
+    const total = stated?.reduce((sum, one) => sum + this.#use(one), 0);
+    if (total < MAX_KG) return { kg: total, estimated: false };
+
+    const ofPart = (part, index) =>
+      found[index] && !stated ? this.#use(found[index]) : this.#estimate(part);
+    const kg =
+      member.parts.reduce((sum, part, index) => sum + ofPart(part, index), 0) || this.#estimate(member.own);
+    return { kg: kg < MAX_KG ? kg : 0, estimated: true };
+  }
+
+  #use(found) {
+    this.reader.use(found);
+    return this.#kilograms(found) * (this.corrections.get(found.key) ?? 1);
+  }
+
+  #kilograms({ key, value }) {
+    const { amount, unit } = parseWeight(value);
+    return amount * (unit ?? this.#units[key]);
+  }
+
+  #estimate({ material, volume }) {
+    if (!this.#densities.has(material)) this.#densities.set(material, densityOf(material));
+    return volume * this.#densities.get(material);
+  }
+
+  /** Exporters declare grams and write kilograms, or write tonnes or pounds unnamed. The volume shows it. */
+  #checkUnits() {
+    const ratios = new Map();
+    const compare = (piece, estimate) => {
+      const found = estimate > 0 && this.reader.find(piece);
+      if (!found) return;
+      if (!ratios.has(found.key)) ratios.set(found.key, []);
+      ratios.get(found.key).push(estimate / this.#kilograms(found));
+    };
+    for (const { own, parts } of this.#survey.members) {
+      for (const part of parts) compare(part, this.#estimate(part));
+      compare(own, parts.reduce((sum, part) => sum + this.#estimate(part), 0) || this.#estimate(own));
+    }
+    for (const [key, list] of ratios) {
+      const median = Float64Array.from(list).sort()[list.length >> 1];
+      const fits = (factor, slack) => median > factor / slack && median < factor * slack;
+      const couldBePounds = !this.#survey.properties.isMass[key] && this.#units[key] === 1;
+      const factor =
+        [1000, 0.001].find((f) => fits(f, 4)) ?? (couldBePounds && fits(POUND, 1.08) ? POUND : null);
+      if (factor) this.corrections.set(key, factor);
+    }
+  }
+}
