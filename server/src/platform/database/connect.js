@@ -1,0 +1,70 @@
+import { join } from 'node:path';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { lockFolder } from '../folderLock.js';
+import { embeddedEngine } from './embedded.js';
+
+const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
+const DATE_ARRAY = 1182;
+const TEXT_ARRAY = 1009;
+const readInstant = pg.types.getTypeParser(TIMESTAMPTZ);
+
+// Rows come out as the API gives them: numbers, plain dates and ISO instants.
+const parsers = {
+  [INT8]: Number,
+  [NUMERIC]: Number,
+  [DATE]: String,
+  [DATE_ARRAY]: pg.types.getTypeParser(TEXT_ARRAY),
+  [TIMESTAMPTZ]: (text) => readInstant(text).toISOString(),
+};
+const types = { getTypeParser: (oid, format) => parsers[oid] ?? pg.types.getTypeParser(oid, format) };
+
+const MOST_PREPARED = 600;
+const MOST_PREPARED_VALUES = 40;
+let preparedCount = 0;
+
+/** Planning a query under row-level security often costs more than running it, so plans are kept. */
+class PreparingClient extends pg.Client {
+  #names = new Map();
+
+  constructor(options) {
+    super(options);
+    // A connection lost while checked out also rejects its query, which is where it is handled.
+    this.on('error', () => {});
+  }
+
+  query(text, values, callback) {
+    if (!Array.isArray(values) || values.length === 0) return super.query(text, values, callback);
+    if (!this.#names.has(text) && this.#names.size < MOST_PREPARED && values.length <= MOST_PREPARED_VALUES) {
+      this.#names.set(text, `s${preparedCount++}`);
+    }
+    return super.query({ name: this.#names.get(text), text, values }, callback);
+  }
+}
+
+/** PostgreSQL when `databaseUrl` is set, else the embedded engine. `db` owns the tables and sees every row. */
+export function connectDatabase({ databaseUrl, dataDir, inMemory }, log) {
+  const unlock = databaseUrl ? undefined : lockFolder(dataDir);
+  const embedded = databaseUrl
+    ? undefined
+    : embeddedEngine(inMemory ?? { folder: join(dataDir, 'database') });
+  const pool = new pg.Pool({
+    Client: PreparingClient,
+    types,
+    ...(embedded?.poolOptions ?? { connectionString: databaseUrl, max: 10, options: '-c jit=off' }),
+  });
+  pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
+
+  const db = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+
+  async function close() {
+    await pool.end();
+    await embedded?.close();
+    unlock?.();
+  }
+
+  return { db, pool, embedded, close };
+}

@@ -1,0 +1,31 @@
+import { createReadStream } from 'node:fs';
+import { mkdir, opendir, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { moveFileDurably, syncPath } from '../durable.js';
+
+/** Bytes by key. A stored file never changes. */
+export async function openDiskStore(dataDir) {
+  const root = join(dataDir, 'files');
+  await mkdir(root, { recursive: true, mode: 0o700 });
+  await syncPath(dataDir);
+  const pathOf = (key) => join(root, key.slice(0, 2), key);
+
+  return {
+    /** Takes the file at `path` away from the caller. */
+    async put(key, path) {
+      await mkdir(dirname(pathOf(key)), { recursive: true });
+      await syncPath(root);
+      await moveFileDurably(path, pathOf(key));
+    },
+    read: async (key) => createReadStream(pathOf(key)),
+    withPath: (key, use) => use(pathOf(key)),
+    remove: (key) => rm(pathOf(key), { force: true }),
+    async *list() {
+      for await (const folder of await opendir(root)) {
+        for await (const { name: key } of await opendir(join(root, folder.name))) {
+          yield { key, storedAt: (await stat(pathOf(key))).mtime };
+        }
+      }
+    },
+  };
+}

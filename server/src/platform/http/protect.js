@@ -1,0 +1,32 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { Refusal } from '../refusals.js';
+
+const own = ["'self'", 'blob:', 'data:'];
+
+export async function protect(api, settings) {
+  await api.register(helmet, {
+    // Whether the site is HTTPS-only is for the proxy that holds the certificate to say.
+    strictTransportSecurity: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: own,
+        // The 3D page is one file with its script inlined; the QR and PDF readers use WebAssembly.
+        scriptSrc: ["'self'", "'unsafe-inline'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'self'"],
+      },
+    },
+  });
+
+  await api.register(rateLimit, {
+    max: settings.rateLimit,
+    timeWindow: 60_000,
+    // By account, because a whole factory shares one address.
+    keyGenerator: (request) => request.identity?.userId ?? request.ip,
+    errorResponseBuilder: (_request, { max, after }) =>
+      new Refusal(429, 'too_fast', `Over the limit of ${max} requests. Try again in ${after}.`),
+  });
+}

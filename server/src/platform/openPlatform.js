@@ -1,0 +1,34 @@
+import { connectDatabase } from './database/connect.js';
+import { migrate } from './database/migrate.js';
+import { transactionRunner } from './database/transactions.js';
+import { scheduleUpkeep } from './database/upkeep.js';
+import { openFiles } from './files/openFiles.js';
+import { createJobs } from './jobs.js';
+import { createLive } from './live.js';
+import { notSignedIn } from './refusals.js';
+
+/** Opens the services that every area uses, puts them on `api`, and closes them with it. */
+export async function openPlatform(api, settings, clock) {
+  const { log } = api;
+  const database = connectDatabase(settings, log);
+  api.addHook('onClose', database.close);
+  await migrate(database.db);
+  if (database.embedded) api.addHook('onClose', scheduleUpkeep(database.db, log));
+
+  const jobs = createJobs({ database, log });
+  api.addHook('onReady', jobs.start);
+  api.addHook('onClose', async () => jobs.stop());
+
+  const live = createLive(api.server, async (token) => {
+    const identity = api.tokens.read(token);
+    if (!identity) throw notSignedIn('not_signed_in', 'Sign in first.');
+    return api.asUser(identity, (ctx) => ctx.user);
+  });
+  // Dropped like a lost signal, so that devices come back by themselves.
+  api.addHook('preClose', async () => void live.io.engine.close());
+
+  const files = await openFiles(settings);
+  const transactions = transactionRunner({ database, clock, live, jobs, log });
+  const services = { settings, clock, database, jobs, live, files, ...transactions };
+  for (const [name, service] of Object.entries(services)) api.decorate(name, service);
+}
