@@ -1,0 +1,54 @@
+import { notSignedIn } from '#platform/refusals.js';
+import { loadSecret, sameSecret, signatureOf } from '#platform/secrets.js';
+import { readMe } from './users.js';
+
+const IDLE_MS = 60 * 24 * 3600_000;
+
+/** A refresh token is a session, a generation and a signature of both, so no token is stored. */
+export async function openSessions(api) {
+  const secret = await loadSecret(api.database.db, 'refresh tokens');
+  const tokenFor = (id, generation) => `${id}.${generation}.${signatureOf(secret, `${id}.${generation}`)}`;
+
+  function readToken(token) {
+    const [id, generation] = token.split('.');
+    return sameSecret(token, tokenFor(id, generation)) ? { id, generation: Number(generation) } : null;
+  }
+
+  async function answerWith(ctx, { id, userId, generation }) {
+    await ctx.become(userId, id);
+    const accessToken = api.tokens.issue({ userId, sessionId: id });
+    return { accessToken, refreshToken: tokenFor(id, generation), user: await readMe(ctx) };
+  }
+
+  return {
+    async begin(ctx, userId, deviceName) {
+      const insert = ctx.db.insertInto('sessions').values({ userId, deviceName });
+      return answerWith(ctx, await insert.returningAll().executeTakeFirst());
+    },
+
+    async renew(ctx, refreshToken) {
+      const token = readToken(refreshToken);
+      // The generation before the current one still works, and gives the current one again:
+      // that is a retry after a lost reply.
+      const session =
+        token &&
+        (await ctx.db
+          .updateTable('sessions')
+          .set({ generation: token.generation + 1, lastUsedAt: ctx.now })
+          .where('id', '=', token.id)
+          .where('generation', '<=', token.generation + 1)
+          .where('lastUsedAt', '>', new Date(ctx.now - IDLE_MS))
+          .returningAll()
+          .executeTakeFirst());
+      if (!session) throw notSignedIn('signed_out', 'Sign in again.');
+      return answerWith(ctx, session);
+    },
+
+    async end(ctx, refreshToken) {
+      const token = readToken(refreshToken);
+      if (!token) return;
+      await ctx.db.deleteFrom('sessions').where('id', '=', token.id).execute();
+      ctx.live.endSession(token.id);
+    },
+  };
+}
