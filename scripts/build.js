@@ -1,0 +1,35 @@
+// Builds the 3D page and the web app, when their sources have changed.
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { root, run, runExpo, whenChanged } from './run.js';
+
+const NOT_SOURCE = /^(node_modules|dist|test|android|ios|\.expo)$/;
+
+function filesIn(folder, skip) {
+  return readdirSync(folder)
+    .filter((name) => !skip?.test(name))
+    .map((name) => join(folder, name))
+    .flatMap((path) => (statSync(path).isDirectory() ? filesIn(path, skip) : path));
+}
+
+function precompress(folder) {
+  // Quality 11 saves a few percent more and takes ten times as long.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const path of filesIn(folder).filter((name) => /\.(m?js|html|css|wasm|json)$/.test(name))) {
+    const bytes = readFileSync(path);
+    writeFileSync(`${path}.br`, brotliCompressSync(bytes, { params }));
+    writeFileSync(`${path}.gz`, gzipSync(bytes));
+  }
+}
+
+const sources = [
+  `${root}package-lock.json`,
+  ...['app', 'rules', 'viewer'].flatMap((name) => filesIn(root + name, NOT_SOURCE)),
+];
+
+await whenChanged(sources, `${root}app/dist/.built`, () => {
+  run('node', ['viewer/build.js']);
+  runExpo(['export', '--platform', 'web']);
+  precompress(`${root}app/dist`);
+});
