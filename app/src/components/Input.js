@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { makeStyles, useTheme } from '../hooks/useTheme';
+
+/** The frame of every text box and picker, so that they all look alike. */
+export const useInputStyles = makeStyles(({ colors, radius, size, space, type }) => ({
+  frame: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 14,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  pill: {
+    borderRadius: radius.xl,
+    paddingHorizontal: 18,
+    backgroundColor: colors.field,
+    borderColor: colors.field,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: colors.danger },
+  text: { ...type.input, flex: 1, minWidth: 0, minHeight: size.control - 2, padding: 0, color: colors.text },
+  lines: {
+    minHeight: 104,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
+  endButton: { marginRight: -space.md },
+}));
+
+/** A bare text box, with an optional `icon` before the text and anything as `end` after it. */
+export function Input({ icon: Icon, end, pill, invalid, onFocus, onBlur, style, inputStyle, ...props }) {
+  const styles = useInputStyles();
+  const { colors, dark } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const track = (isFocused, handler) => (event) => {
+    setFocused(isFocused);
+    handler?.(event);
+  };
+  return (
+    <View
+      style={[styles.frame, pill && styles.pill, invalid && styles.invalid, focused && styles.focused, style]}
+    >
+      {Icon && <Icon size={19} color={colors.muted} />}
+      <TextInput
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        aria-invalid={Boolean(invalid)}
+        {...props}
+        onFocus={track(true, onFocus)}
+        onBlur={track(false, onBlur)}
+        style={[styles.text, props.multiline && styles.lines, inputStyle]}
+      />
+      {end}
+    </View>
+  );
+}

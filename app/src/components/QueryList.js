@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { makeStyles } from '../hooks/useTheme';
+import { Divider } from './Divider';
+import { EmptyState } from './EmptyState';
+import { LoadFailure, Loading, QueryState } from './QueryState';
+import { usePageStyles } from './Screen';
+
+const idOf = (item) => String(item.id);
+const itemsOf = (query) => query.items ?? query.data?.items ?? query.data ?? [];
+
+/**
+ * A long list inside `<Screen scroll={false}>`, with every state: loading, failed, `empty` (`EmptyState`
+ * props), pull to refresh and paging. Items come from `query`, or are given as `items`.
+ * `grouped` draws them as the rows of one card; otherwise each is its own card.
+ */
+export function QueryList({
+  query,
+  items = itemsOf(query),
+  renderItem,
+  grouped,
+  header,
+  footer,
+  empty,
+  onRefresh = query?.refetch,
+  ...props
+}) {
+  const styles = useStyles();
+  const page = usePageStyles();
+  const insets = useSafeAreaInsets();
+  const pull = usePullToRefresh(onRefresh);
+  const emptyState = empty ? <EmptyState {...empty} /> : null;
+
+  function renderFramed(cell) {
+    const { index } = cell;
+    const content = renderItem(cell);
+    const edges = [index === 0 && styles.first, index === items.length - 1 && styles.last];
+    return (
+      <View style={[page.column, styles.item, !grouped && styles.spaced]}>
+        {grouped ? (
+          <View style={[styles.row, edges]}>
+            {index > 0 && <Divider />}
+            {content}
+          </View>
+        ) : (
+          content
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={idOf}
+      renderItem={renderFramed}
+      keyboardShouldPersistTaps="handled"
+      // Left on, rows that arrive at the top would push the list's start out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={query?.loadMore}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={
+        <View style={header ? [page.column, page.content, styles.header] : styles.header}>{header}</View>
+      }
+      ListEmptyComponent={query ? <QueryState query={query}>{emptyState}</QueryState> : emptyState}
+      ListFooterComponent={
+        <View style={[page.column, page.content, { marginBottom: insets.bottom }]}>
+          {query?.isFetchingNextPage && <Loading compact />}
+          {query?.isFetchNextPageError && (
+            <LoadFailure compact error={query.error} onRetry={query.loadMore} />
+          )}
+          {footer}
+        </View>
+      }
+      {...pull}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  header: { paddingBottom: space.md },
+  item: { paddingHorizontal: space.lg },
+  spaced: { paddingBottom: space.md },
+  row: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    overflow: 'hidden',
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
+}));

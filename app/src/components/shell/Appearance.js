@@ -1,0 +1,61 @@
+import { useLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useLayoutEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider, configureFonts } from 'react-native-paper';
+import { darkTheme } from '../../assets/theme/dark';
+import { lightTheme } from '../../assets/theme/light';
+import { LANGUAGES, showLanguage } from '../../helpers/i18n';
+import { usePreferences } from '../../hooks/usePreferences';
+import { ThemeContext } from '../../hooks/useTheme';
+import { matchChrome } from '../../libs/pageChrome';
+import { preferences } from '../../libs/preferences';
+
+const paperThemeOf = ({ colors, fontFamily }, base) => ({
+  ...base,
+  fonts: configureFonts({ config: { fontFamily } }),
+  colors: {
+    ...base.colors,
+    primary: colors.accent,
+    background: colors.page,
+    surface: colors.card,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+    outline: colors.outline,
+    outlineVariant: colors.border,
+    error: colors.danger,
+  },
+});
+
+const LOOKS = {
+  light: { theme: lightTheme, paper: paperThemeOf(lightTheme, MD3LightTheme) },
+  dark: { theme: darkTheme, paper: paperThemeOf(darkTheme, MD3DarkTheme) },
+};
+
+function Applied({ appearance, language: chosenLanguage, children }) {
+  const systemScheme = useColorScheme();
+  const systemLanguage = useLocales().find(({ languageCode }) => languageCode in LANGUAGES)?.languageCode;
+  const { theme, paper } = LOOKS[appearance] ?? LOOKS[systemScheme] ?? LOOKS.light;
+  const language = chosenLanguage in LANGUAGES ? chosenLanguage : (systemLanguage ?? 'en');
+
+  useLayoutEffect(() => {
+    showLanguage(language);
+    matchChrome({ appearance, theme, language });
+  }, [appearance, theme, language]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <ThemeProvider theme={paper}>{children}</ThemeProvider>
+    </ThemeContext>
+  );
+}
+
+/** Gives the app its theme and language: the person's choice, or else the system's. */
+export function Appearance({ children }) {
+  const chosen = usePreferences();
+  useEffect(() => {
+    preferences.load();
+  }, []);
+  return chosen && <Applied {...chosen}>{children}</Applied>;
+}

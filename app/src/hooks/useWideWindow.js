@@ -1,0 +1,4 @@
+import { useWindowDimensions } from 'react-native';
+import { metrics } from '../assets/theme/metrics';
+
+export const useWideWindow = () => useWindowDimensions().width >= metrics.size.wideWindow;
