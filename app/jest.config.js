@@ -9,7 +9,6 @@ const TRANSFORMED = [
   'expo',
   'gifted-charts',
   'immer',
-  'marked',
   'react-native',
   'react-redux',
   'standard-navigation',

@@ -29,6 +29,10 @@ for (const [name, texts] of catalogues) {
   i18next.addResourceBundle(name.split('.').at(-2), 'translation', withSingulars(texts), true);
 }
 
+/** The person's choice, or else the first of the system's languages that the app has. */
+export const languageFor = (chosen, locales) =>
+  [chosen, ...locales.map((locale) => locale.languageCode)].find((code) => code in LANGUAGES) ?? 'en';
+
 export function showLanguage(language) {
   dayjs.locale(language);
   if (i18next.language !== language) i18next.changeLanguage(language);

@@ -3,15 +3,18 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { store } from '../redux/store';
+import { startAlerts } from './alerts/startAlerts';
 import { queryClient } from './queryClient';
 import { startSession } from './session';
 
 export function DataProvider({ children }) {
   useEffect(() => {
+    const stopAlerts = startAlerts();
     const stop = startSession();
     const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => {
       focus?.remove();
+      stopAlerts();
       stop();
     };
   }, []);

@@ -3,6 +3,10 @@ import { id } from './fields.js';
 
 export const AUDIENCES = ['all', 'employees', 'partners', 'department'];
 
+export const EVERYONE = { audience: 'all', departmentId: null, projectId: null, partnerCompanyId: null };
+
+export const includesPartners = (audience) => audience === 'all' || audience === 'partners';
+
 /** Who an event or a notice is for. Spread into a schema, and add `checkAudience` with superRefine. */
 export const audienceFields = {
   audience: z.enum(AUDIENCES),
@@ -19,7 +23,7 @@ export function checkAudience({ audience, departmentId, projectId, partnerCompan
     refuse('departmentId', 'Only the audience "department" takes one.');
   if (partnerCompanyId && projectId)
     refuse('projectId', 'Narrow to a project or a partner company, not both.');
-  if (partnerCompanyId && !['all', 'partners'].includes(audience)) {
+  if (partnerCompanyId && !includesPartners(audience)) {
     refuse('partnerCompanyId', 'This audience has no partners in it.');
   }
 }

@@ -10,7 +10,9 @@ create table alerts (
   created_at timestamptz not null default request_time()
 );
 create index on alerts (user_id, created_at, id);
+create index on alerts (user_id) where read_at is null;
+create index on alerts (link, user_id);
 
 alter table alerts enable row level security;
-grant select, update on alerts to portal_app;
+grant select, update (read_at) on alerts to portal_app;
 create policy own on alerts using (user_id = (select my_id()));

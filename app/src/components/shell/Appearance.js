@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider, configureFonts } from 'react-native-paper';
 import { darkTheme } from '../../assets/theme/dark';
 import { lightTheme } from '../../assets/theme/light';
-import { LANGUAGES, showLanguage } from '../../helpers/i18n';
+import { languageFor, showLanguage } from '../../helpers/i18n';
 import { usePreferences } from '../../hooks/usePreferences';
 import { ThemeContext } from '../../hooks/useTheme';
 import { matchChrome } from '../../libs/pageChrome';
@@ -34,9 +34,8 @@ const LOOKS = {
 
 function Applied({ appearance, language: chosenLanguage, children }) {
   const systemScheme = useColorScheme();
-  const systemLanguage = useLocales().find(({ languageCode }) => languageCode in LANGUAGES)?.languageCode;
   const { theme, paper } = LOOKS[appearance] ?? LOOKS[systemScheme] ?? LOOKS.light;
-  const language = chosenLanguage in LANGUAGES ? chosenLanguage : (systemLanguage ?? 'en');
+  const language = languageFor(chosenLanguage, useLocales());
 
   useLayoutEffect(() => {
     showLanguage(language);

@@ -1,0 +1,24 @@
+import { Megaphone } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { formatNumber } from '../../../helpers/format';
+import { useScreens } from '../../../hooks/useScreens';
+import { openLink } from '../../../libs/links';
+import { FigureCard } from '../../FigureCard';
+import { Inline } from '../../Inline';
+
+// One line for each card. It shows for those who have its `screen`.
+const FIGURES = [
+  { field: 'unreadNotices', icon: Megaphone, tone: 'danger', label: 'home.unread', screen: 'Notices', link: '/notices' },
+];
+
+export function Figures({ home }) {
+  const { t } = useTranslation();
+  const screens = useScreens();
+  return (
+    <Inline align="stretch">
+      {FIGURES.filter(({ screen }) => screens.some(({ name }) => name === screen)).map(({ field, icon, tone, label, link }) => (
+        <FigureCard key={field} icon={icon} tone={tone} value={formatNumber(home[field])} label={t(label)} onPress={() => openLink(link)} />
+      ))}
+    </Inline>
+  );
+}

@@ -1,0 +1,35 @@
+import dayjs from 'dayjs';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DateField } from '../form/DateField';
+import { TimeField } from '../form/TimeField';
+import { ToggleField } from '../form/ToggleField';
+import { Inline } from '../Inline';
+
+/** Confirmation, the pin, and when it goes out or, once `published`, whether it goes out again. */
+export function NoticeOptions({ form, published }) {
+  const { t } = useTranslation();
+  const [pinned, later] = useWatch({ control: form.control, name: ['pinned', 'later'] });
+  const today = dayjs().format('YYYY-MM-DD');
+  const toggle = (name) => <ToggleField form={form} name={name} label={t(`notices.write.${name}`)} hint={t(`notices.write.${name}Hint`)} />;
+  return (
+    <>
+      {toggle('needsConfirmation')}
+      {toggle('pinned')}
+      {pinned && <DateField form={form} name="pinnedUntil" optional min={today} label={t('notices.write.pinnedUntil')} />}
+      {toggle(published ? 'announceAgain' : 'later')}
+      {later && !published && (
+        <Inline align="flex-start" wrap>
+          <DateField form={form} name="publishDate" min={today} label={t('notices.write.date')} style={styles.date} />
+          <TimeField form={form} name="publishTime" label={t('notices.write.time')} style={styles.time} />
+        </Inline>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 3, flexBasis: 170 },
+  time: { flexGrow: 2, flexBasis: 140 },
+});

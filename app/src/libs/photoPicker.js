@@ -1,0 +1,37 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+
+export const LONG_EDGE = 2048;
+
+/** A JPEG of at most 2048 px, which also turns HEIC into something every device shows, and drops the location. */
+async function shrink({ uri, fileName }) {
+  // Measured after decoding, since a picker's own figures may ignore how the camera was held.
+  let image = await ImageManipulator.manipulate(uri).renderAsync();
+  const { width, height } = image;
+  if (Math.max(width, height) > LONG_EDGE) {
+    const edge = width >= height ? { width: LONG_EDGE } : { height: LONG_EDGE };
+    image = await ImageManipulator.manipulate(image).resize(edge).renderAsync();
+  }
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  const name = `${(fileName ?? 'photo').replace(/\.\w+$/, '')}.jpg`;
+  return { uri: saved.uri, name, mimeType: 'image/jpeg' };
+}
+
+async function shrinkAll({ assets }) {
+  const photos = [];
+  // One at a time: a decoded photo can take 200 MB.
+  for (const asset of assets ?? []) photos.push(await shrink(asset));
+  return photos;
+}
+
+/** Resolves to `[{uri, name, mimeType}]`, empty when cancelled. The system's picker needs no permission. */
+export async function pickPhotos({ limit = 0 } = {}) {
+  return shrinkAll(await launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection: true, selectionLimit: limit }));
+}
+
+/** The same from the camera. Rejects with the code `camera_denied` without permission. */
+export async function takePhoto() {
+  const { granted } = await requestCameraPermissionsAsync();
+  if (!granted) throw Object.assign(new Error('The camera is not allowed.'), { code: 'camera_denied' });
+  return shrinkAll(await launchCameraAsync({ mediaTypes: ['images'] }));
+}

@@ -1,0 +1,1 @@
+export const NOTICE_FILTERS = ['all', 'unread', 'unconfirmed', 'mine'];

@@ -1,0 +1,66 @@
+import MarkdownIt from 'markdown-it';
+
+const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
+const LINE_BREAKS = ['softbreak', 'hardbreak'];
+const STYLES = { strong: 'bold', em: 'italic' };
+
+// Only what is listed here is formatting. HTML and pictures from other sites are not, so they never load.
+const markdown = new MarkdownIt('zero', { html: false, linkify: true, maxNesting: 100 }).enable([
+  'blockquote',
+  'emphasis',
+  'escape',
+  'heading',
+  'link',
+  'linkify',
+  'list',
+  'newline',
+]);
+markdown.validateLink = (url) => SAFE_LINK.test(url);
+// Otherwise a file name such as "plan.zip" would become a link.
+markdown.linkify.set({ fuzzyLink: false });
+// People write "300*200*8" for a plate, so italics take underscores and a lone star stays a star.
+const isLoneStar = (token) => token.tag === 'em' && token.markup === '*';
+
+function spansOf(tokens) {
+  const spans = [];
+  const looks = [{}];
+  const add = (text) => text && spans.push({ ...looks.at(-1), text });
+  for (const token of tokens) {
+    if (isLoneStar(token)) add('*');
+    else if (token.nesting < 0) looks.pop();
+    else if (token.nesting === 0) add(LINE_BREAKS.includes(token.type) ? '\n' : token.content);
+    else if (token.tag === 'a') looks.push({ ...looks.at(-1), href: token.attrGet('href') });
+    else looks.push({ ...looks.at(-1), [STYLES[token.tag]]: true });
+  }
+  return spans;
+}
+
+/**
+ * A body as flat blocks: `{heading, quoted, depth, markers, spans}`, each span `{text, bold?, italic?, href?}`.
+ * List numbers stay as typed, since "2027. 1. 6." is a date in Korean and "3." may follow a gap.
+ */
+export function parseBody(body) {
+  const blocks = [];
+  let markers = [];
+  const open = { li: 0, blockquote: 0 };
+  const add = (spans, heading = false) => {
+    blocks.push({ heading, quoted: open.blockquote > 0, depth: open.li, markers, spans });
+    markers = [];
+  };
+
+  markdown.parse(body, {}).forEach((token, index, tokens) => {
+    if (token.type === 'list_item_open') markers.push(token.info ? token.info + token.markup : '•');
+    if (token.type === 'list_item_close' && markers.length > 0) add([]);
+    if (token.tag in open) open[token.tag] += token.nesting;
+    if (token.type === 'inline') add(spansOf(token.children), tokens[index - 1].type === 'heading_open');
+  });
+  return blocks;
+}
+
+/** A body without its formatting, on one line. */
+export const plainTextOf = (body) =>
+  parseBody(body)
+    .map(({ markers, spans }) => [...markers, spans.map((span) => span.text).join('')].join(' '))
+    .join(' ')
+    .replace(/\s+/g, ' ')
+    .trim();

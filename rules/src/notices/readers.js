@@ -1,0 +1,1 @@
+export const readerState = ({ readAt, confirmedAt }) => (confirmedAt ? 'confirmed' : readAt ? 'read' : 'unread');

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { plainDate } from '#rules/common/fields.js';
+import { noticesForHome } from '../notices/home.js';
+import { companyToday } from './companyToday.js';
+import { countUnreadAlerts } from './inbox.js';
+
+const frame = {
+  fields: { today: plainDate, department: z.string(), unreadAlerts: z.int() },
+  async read(ctx, { today }) {
+    const { name } = await ctx.db
+      .selectFrom('departments')
+      .select('name')
+      .where('id', '=', ctx.user.departmentId)
+      .executeTakeFirstOrThrow();
+    return { today, department: name, unreadAlerts: await countUnreadAlerts(ctx) };
+  },
+};
+
+// Each area gives `{fields, read(ctx, {today})}`.
+const PARTS = [frame, noticesForHome];
+
+// Figures that the API promises, for areas that have no part above.
+const NONE = { pendingApprovals: 0, streak: 0 };
+
+const homeSchema = z.object(
+  Object.assign({ pendingApprovals: z.int(), streak: z.int() }, ...PARTS.map((part) => part.fields)),
+);
+
+export default async function homeRoutes(api) {
+  api.get(
+    '/home',
+    {
+      schema: {
+        tags: ['alerts'],
+        summary: "Everything on Home, for the device's date or else the company's",
+        querystring: z.object({ today: plainDate.optional() }),
+        response: { 200: homeSchema },
+      },
+    },
+    async ({ ctx, query }) => {
+      const today = query.today ?? (await companyToday(ctx));
+      const home = { ...NONE };
+      for (const part of PARTS) Object.assign(home, await part.read(ctx, { today }));
+      return home;
+    },
+  );
+}
