@@ -17,7 +17,8 @@ export function useAttachments(form, name) {
   const [refusal, setRefusal] = useState(null);
 
   const held = () => form.getValues(name) ?? [];
-  const note = (localId, state) => setUploads((all) => ({ ...all, [localId]: { ...all[localId], ...state } }));
+  const note = (localId, state) =>
+    setUploads((all) => ({ ...all, [localId]: { ...all[localId], ...state } }));
 
   async function send(localId, source) {
     if (!held().some((file) => file.localId === localId)) return;
@@ -33,11 +34,14 @@ export function useAttachments(form, name) {
   async function add(sources) {
     const tooLarge = sources.filter((source) => source.size > MAX_ATTACHMENT_BYTES);
     const fitting = sources.filter((source) => !tooLarge.includes(source));
-    const taken = fitting.slice(0, MAX_ATTACHMENTS - held().length).map((source) => ({ localId: newId(), source }));
+    const taken = fitting
+      .slice(0, MAX_ATTACHMENTS - held().length)
+      .map((source) => ({ localId: newId(), source }));
     const namesOf = (files) => files.map((file) => file.name).join(', ');
     const surplus = fitting.slice(taken.length);
     const reasons = [
-      tooLarge.length > 0 && t('attachments.tooLarge', { names: namesOf(tooLarge), limit: MAX_ATTACHMENT_BYTES / MB }),
+      tooLarge.length > 0 &&
+        t('attachments.tooLarge', { names: namesOf(tooLarge), limit: MAX_ATTACHMENT_BYTES / MB }),
       surplus.length > 0 && t('attachments.tooMany', { names: namesOf(surplus), limit: MAX_ATTACHMENTS }),
     ];
     setRefusal(reasons.filter(Boolean).join(' '));
@@ -53,7 +57,8 @@ export function useAttachments(form, name) {
   }
 
   // A restored draft can name a file whose sending was cut off.
-  const withState = (file) => (file.key ? file : { ...file, ...(uploads[file.localId] ?? { error: t('attachments.lost') }) });
+  const withState = (file) =>
+    file.key ? file : { ...file, ...(uploads[file.localId] ?? { error: t('attachments.lost') }) };
 
   return {
     files: (field.value ?? []).map(withState),

@@ -26,7 +26,13 @@ async function shrinkAll({ assets }) {
 
 /** Resolves to `[{uri, name, mimeType}]`, empty when cancelled. The system's picker needs no permission. */
 export async function pickPhotos({ limit = 0 } = {}) {
-  return shrinkAll(await launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection: true, selectionLimit: limit }));
+  return shrinkAll(
+    await launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+      selectionLimit: limit,
+    }),
+  );
 }
 
 /** The same from the camera. Rejects with the code `camera_denied` without permission. */

@@ -5,7 +5,12 @@ import { Linking, Platform } from 'react-native';
 // An alert is `{id, category, title, body, link}`; a reminder also has `at`.
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
 });
 
 // Android reports "denied" before the first question too.
@@ -30,7 +35,10 @@ export const systemAlerts = {
   async nameCategories(names) {
     if (Platform.OS !== 'android') return;
     for (const [category, name] of Object.entries(names)) {
-      await Notifications.setNotificationChannelAsync(category, { name, importance: Notifications.AndroidImportance.HIGH });
+      await Notifications.setNotificationChannelAsync(category, {
+        name,
+        importance: Notifications.AndroidImportance.HIGH,
+      });
     }
   },
 

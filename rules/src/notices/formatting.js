@@ -1,4 +1,5 @@
 import MarkdownIt from 'markdown-it';
+import koreanFriendly from 'markdown-it-cjk-friendly';
 
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
 const LINE_BREAKS = ['softbreak', 'hardbreak'];
@@ -15,6 +16,8 @@ const markdown = new MarkdownIt('zero', { html: false, linkify: true, maxNesting
   'list',
   'newline',
 ]);
+// Plain Markdown would not close the bold in "**30%**입니다".
+markdown.use(koreanFriendly);
 markdown.validateLink = (url) => SAFE_LINK.test(url);
 // Otherwise a file name such as "plan.zip" would become a link.
 markdown.linkify.set({ fuzzyLink: false });

@@ -1,1 +1,2 @@
-export const readerState = ({ readAt, confirmedAt }) => (confirmedAt ? 'confirmed' : readAt ? 'read' : 'unread');
+export const readerState = ({ readAt, confirmedAt }) =>
+  confirmedAt ? 'confirmed' : readAt ? 'read' : 'unread';

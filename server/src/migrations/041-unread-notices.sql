@@ -47,9 +47,9 @@ begin
   return null;
 end $$;
 create trigger count_in after insert on notice_reads referencing new table as changed
-  for each statement execute function recount_reads(1);
+  for each statement execute function recount_reads('1');
 create trigger count_out after delete on notice_reads referencing old table as changed
-  for each statement execute function recount_reads(-1);
+  for each statement execute function recount_reads('-1');
 
 create function my_unread_notices() returns integer
 language plpgsql stable security definer set search_path = public as $$

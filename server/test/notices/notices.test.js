@@ -22,9 +22,19 @@ afterEach(async () => {
 });
 
 test('pinned notices come first, then the newest, on every page', async () => {
-  for (const [title, pinned] of [['a', false], ['b', true], ['c', false], ['d', true], ['e', false]]) await post(author, { title, pinned });
+  for (const [title, pinned] of [
+    ['a', false],
+    ['b', true],
+    ['c', false],
+    ['d', true],
+    ['e', false],
+  ])
+    await post(author, { title, pinned });
   const first = await reader.get('/notices', { limit: 3 });
-  assert.deepEqual(first.items.map(({ title }) => title), ['d', 'b', 'e']);
+  assert.deepEqual(
+    first.items.map(({ title }) => title),
+    ['d', 'b', 'e'],
+  );
   assert.deepEqual(await titlesOf(reader, { cursor: first.nextCursor }), ['c', 'a']);
 });
 
@@ -47,7 +57,8 @@ test('only the author sees who has read', async () => {
   assert.deepEqual((await reader.get(`/notices/${id}`)).readBy, [reader.id]);
   for (const person of [other, company.admin]) {
     assert.deepEqual((await person.get(`/notices/${id}`)).readBy, []);
-    for (const part of ['readers', 'readers.xlsx', 'tally']) await refused(person.get(`/notices/${id}/${part}`), 403);
+    for (const part of ['readers', 'readers.xlsx', 'tally'])
+      await refused(person.get(`/notices/${id}/${part}`), 403);
     await refused(person.post(`/notices/${id}/remind`), 403);
     await refused(person.patch(`/notices/${id}`, { title: 'Mine now' }), 403);
     const rows = await company.queryAs(person, (db) => db.selectFrom('noticeReads').selectAll().execute());
@@ -62,7 +73,8 @@ test('search finds words of the title and body, however the Korean was spaced or
     assert.deepEqual(await titlesOf(reader, { q }), ['안전 교육 안내'], q);
   }
   assert.deepEqual(await titlesOf(reader, { q: 'east deliver' }), ['Deliveries']);
-  for (const q of ['_', 'east 안전', "' or 1=1 --", '**']) assert.deepEqual(await titlesOf(reader, { q }), [], q);
+  for (const q of ['_', 'east 안전', "' or 1=1 --", '**'])
+    assert.deepEqual(await titlesOf(reader, { q }), [], q);
 });
 
 test('markup is kept as the text that was typed', async () => {
@@ -83,7 +95,10 @@ test('a notice to confirm stays on Home until confirmed; the author reminds the 
   assert.deepEqual([await waitingFor(reader), await waitingFor(other), await waitingFor(author)], [0, 1, 0]);
   assert.deepEqual(await author.get(`${path}/tally`), { people: 3, read: 2, confirmed: 1, remindedAt: null });
   const waiting = await author.get(`${path}/readers`, { state: 'waiting' });
-  assert.deepEqual(waiting.items.map(({ name }) => name), ['Admin', 'Painter']);
+  assert.deepEqual(
+    waiting.items.map(({ name }) => name),
+    ['Admin', 'Painter'],
+  );
 
   assert.deepEqual(await author.post(`${path}/remind`), { reminded: 2 });
   await refused(author.post(`${path}/remind`), 409, 'reminded_recently');
@@ -91,7 +106,10 @@ test('a notice to confirm stays on Home until confirmed; the author reminds the 
   assert.deepEqual(await kindsOf(reader, notice), ['notice.toConfirm']);
 
   const [{ data: rows }] = await readSheets(await author.get(`${path}/readers.xlsx`));
-  const inSeoul = new Date(Date.parse(confirmedAt) + 9 * 3_600_000).toISOString().slice(0, 16).replace('T', ' ');
+  const inSeoul = new Date(Date.parse(confirmedAt) + 9 * 3_600_000)
+    .toISOString()
+    .slice(0, 16)
+    .replace('T', ' ');
   assert.equal(rows.length, 4);
   assert.deepEqual(rows.find(([name]) => name === '=Welder').slice(2), ['Confirmed', inSeoul, inSeoul]);
 });
@@ -103,7 +121,10 @@ test('an edit shows as edited, and can ask for a new confirmation, which an old 
   assert.equal((await author.patch(path, { pinned: true })).editedAt, null);
   const edited = await author.patch(path, { title: 'Crane 3' });
   assert.ok(edited.editedAt && edited.pinned && edited.needsConfirmation);
-  assert.deepEqual((await alertsOf(reader, notice)).map(({ title }) => title), ['Crane 3']);
+  assert.deepEqual(
+    (await alertsOf(reader, notice)).map(({ title }) => title),
+    ['Crane 3'],
+  );
   assert.equal(await unreadOf(reader), 0);
 
   await author.patch(path, { body: 'Bay C too.', announceAgain: true });
@@ -142,7 +163,12 @@ test('a withdrawn notice takes its files and alerts with it; a company admin may
 
 test('bad input is refused with its cause, and posts nothing', async () => {
   await refused(post(reader), 403);
-  for (const bad of [{ title: ' ' }, { body: 'x'.repeat(20_001) }, { audience: 'department' }, { title: 'a\u0000' }]) {
+  for (const bad of [
+    { title: ' ' },
+    { body: 'x'.repeat(20_001) },
+    { audience: 'department' },
+    { title: 'a\u0000' },
+  ]) {
     await refused(post(author, bad), 400);
   }
   await refused(post(author, { publishAt: '2020-01-01T00:00:00Z' }), 400, 'publish_time_past');

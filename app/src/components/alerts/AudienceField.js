@@ -23,7 +23,10 @@ export function Reach({ audience }) {
 export function AudienceField({ form }) {
   const { t } = useTranslation();
   const { data: choices } = useAudienceChoices();
-  const [audience, departmentId, projectId, partnerCompanyId] = useWatch({ control: form.control, name: NAMES });
+  const [audience, departmentId, projectId, partnerCompanyId] = useWatch({
+    control: form.control,
+    name: NAMES,
+  });
   const clear = (name) => form.setValue(name, null, { shouldDirty: true });
 
   function dropWhatNoLongerFits(chosen) {

@@ -16,6 +16,16 @@ export function PermissionHint() {
     permission === 'askable'
       ? { label: t('alerts.permission.turnOn'), onPress: () => PushService.register().catch(showError) }
       : openSettings && { label: t('alerts.permission.openSettings'), onPress: openSettings };
-  const message = [t('alerts.permission.badgesOnly'), !action && t('alerts.permission.inBrowser')].filter(Boolean).join(' ');
-  return <Banner tone="warning" icon={BellOff} title={t('alerts.permission.off')} message={message} action={action} />;
+  const message = [t('alerts.permission.badgesOnly'), !action && t('alerts.permission.inBrowser')]
+    .filter(Boolean)
+    .join(' ');
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title={t('alerts.permission.off')}
+      message={message}
+      action={action}
+    />
+  );
 }

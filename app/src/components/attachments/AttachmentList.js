@@ -30,7 +30,9 @@ export function AttachmentList({ files, projectId }) {
       onProgress(0);
       const local = await downloadFile(file.key, { projectId, onProgress });
       if (!isPicture(file)) return await shareFile(local);
-      const held = await Promise.all(files.filter(isPicture).map(({ key }) => downloadedFile(key, { projectId })));
+      const held = await Promise.all(
+        files.filter(isPicture).map(({ key }) => downloadedFile(key, { projectId })),
+      );
       const pictures = held.filter(Boolean);
       setViewing({ pictures, index: pictures.findIndex(({ uri }) => uri === local.uri) });
     } catch (error) {
@@ -47,7 +49,12 @@ export function AttachmentList({ files, projectId }) {
       {pictures.length > 0 && (
         <Inline wrap>
           {pictures.map((file) => (
-            <Touchable key={file.key} label={t('attachments.view', { name: file.name })} onPress={() => open(file)} style={tile}>
+            <Touchable
+              key={file.key}
+              label={t('attachments.view', { name: file.name })}
+              onPress={() => open(file)}
+              style={tile}
+            >
               <Thumbnail file={file} projectId={projectId} style={styles.picture} />
             </Touchable>
           ))}

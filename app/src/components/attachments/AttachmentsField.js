@@ -23,8 +23,16 @@ function AttachmentRow({ file, onRetry, onRemove }) {
   const { key, name, size, error, source, progress } = file;
   const controls = (
     <>
-      {Boolean(error && source) && <IconButton icon={RotateCw} size={19} label={t('attachments.retry', { name })} onPress={onRetry} />}
-      <IconButton icon={X} size={19} color="muted" label={t('attachments.remove', { name })} onPress={onRemove} />
+      {Boolean(error && source) && (
+        <IconButton icon={RotateCw} size={19} label={t('attachments.retry', { name })} onPress={onRetry} />
+      )}
+      <IconButton
+        icon={X}
+        size={19}
+        color="muted"
+        label={t('attachments.remove', { name })}
+        onPress={onRemove}
+      />
     </>
   );
   return (
@@ -46,12 +54,23 @@ export function AttachmentsField({ form, name, label }) {
   const room = MAX_ATTACHMENTS - files.length;
 
   function report(failure) {
-    const settings = failure.code === 'camera_denied' && { label: t('attachments.settings'), onPress: () => Linking.openSettings() };
+    const settings = failure.code === 'camera_denied' && {
+      label: t('attachments.settings'),
+      onPress: () => Linking.openSettings(),
+    };
     showToast(errorText(failure), { failed: true, action: settings });
   }
 
   const source = (icon, title, pick) => (
-    <Button grow compact variant="neutral" icon={icon} title={title} disabled={room <= 0} onPress={() => pick().then(add, report)} />
+    <Button
+      grow
+      compact
+      variant="neutral"
+      icon={icon}
+      title={title}
+      disabled={room <= 0}
+      onPress={() => pick().then(add, report)}
+    />
   );
 
   return (
@@ -63,7 +82,12 @@ export function AttachmentsField({ form, name, label }) {
     >
       <RowGroup>
         {files.map((file) => (
-          <AttachmentRow key={file.key ?? file.localId} file={file} onRetry={() => retry(file)} onRemove={() => remove(file)} />
+          <AttachmentRow
+            key={file.key ?? file.localId}
+            file={file}
+            onRetry={() => retry(file)}
+            onRemove={() => remove(file)}
+          />
         ))}
       </RowGroup>
       <Inline wrap>

@@ -19,7 +19,12 @@ export function PictureBar({ pictures, index, onClose }) {
       <Text variant="label" color="onStrip" align="center" numberOfLines={1} style={styles.name}>
         {pictures.length > 1 ? `${index + 1} / ${pictures.length} · ${picture.name}` : picture.name}
       </Text>
-      <IconButton icon={Share2} color="onStrip" label={t('attachments.share')} onPress={() => shareFile(picture).catch(showError)} />
+      <IconButton
+        icon={Share2}
+        color="onStrip"
+        label={t('attachments.share')}
+        onPress={() => shareFile(picture).catch(showError)}
+      />
     </Inline>
   );
 }

@@ -9,7 +9,9 @@ export function PictureViewer({ pictures, index, onClose }) {
       images={pictures.map(({ uri }) => ({ uri }))}
       imageIndex={index}
       onRequestClose={onClose}
-      HeaderComponent={({ imageIndex }) => <PictureBar pictures={pictures} index={imageIndex} onClose={onClose} />}
+      HeaderComponent={({ imageIndex }) => (
+        <PictureBar pictures={pictures} index={imageIndex} onClose={onClose} />
+      )}
     />
   );
 }

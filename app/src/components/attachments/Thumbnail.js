@@ -11,7 +11,8 @@ const MOST_UNASKED_BYTES = 3 * MB;
 export const isPicture = (file) => Boolean(file.contentType?.startsWith('image/'));
 export const hasThumbnail = (file) => isPicture(file) && file.size <= MOST_UNASKED_BYTES;
 
-const iconOf = (file) => (isPicture(file) ? Picture : file.contentType === 'application/pdf' ? FileText : File);
+const iconOf = (file) =>
+  isPicture(file) ? Picture : file.contentType === 'application/pdf' ? FileText : File;
 
 /** A stored file's picture, or an icon for its kind. `style` gives it a size other than a row's. */
 export function Thumbnail({ file, projectId, style }) {
@@ -20,7 +21,13 @@ export function Thumbnail({ file, projectId, style }) {
   return (
     <View style={[styles.frame, style]}>
       {data && isPicture(file) ? (
-        <Image source={{ uri: data.uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} alt="" aria-hidden />
+        <Image
+          source={{ uri: data.uri }}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+          alt=""
+          aria-hidden
+        />
       ) : (
         <IconTint icon={iconOf(file)} tone="info" size={44} />
       )}
@@ -29,5 +36,12 @@ export function Thumbnail({ file, projectId, style }) {
 }
 
 const useStyles = makeStyles(({ radius }) => ({
-  frame: { width: 44, height: 44, borderRadius: radius.md, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  frame: {
+    width: 44,
+    height: 44,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

@@ -36,10 +36,21 @@ export function BodyField({ form, name, label }) {
   }
 
   return (
-    <FieldFrame label={label} error={error} hint={value.length > MAX_BODY * 0.9 && `${value.length} / ${MAX_BODY}`}>
+    <FieldFrame
+      label={label}
+      error={error}
+      hint={value.length > MAX_BODY * 0.9 && `${value.length} / ${MAX_BODY}`}
+    >
       <Inline role="toolbar" aria-label={t('notices.write.formatting')} gap="xs" style={styles.toolbar}>
         {Object.entries(FORMATS).map(([kind, icon]) => (
-          <IconButton key={kind} icon={icon} size={19} color="muted" label={t(`notices.write.format.${kind}`)} onPress={() => format(kind)} />
+          <IconButton
+            key={kind}
+            icon={icon}
+            size={19}
+            color="muted"
+            label={t(`notices.write.format.${kind}`)}
+            onPress={() => format(kind)}
+          />
         ))}
       </Inline>
       <Input
@@ -58,4 +69,7 @@ export function BodyField({ form, name, label }) {
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { marginVertical: -6, marginLeft: -4 }, text: { minHeight: 190, maxHeight: 300 } });
+const styles = StyleSheet.create({
+  toolbar: { marginVertical: -6, marginLeft: -4 },
+  text: { minHeight: 190, maxHeight: 300 },
+});

@@ -13,7 +13,14 @@ const DEEPEST = 4;
 // Words can hide where a link leads, so the address is shown first unless it is the words.
 async function follow({ href, text }) {
   const plain = href === text || href === `mailto:${text}`;
-  if (plain || (await confirm({ title: i18next.t('notices.openLink'), message: href, confirmLabel: i18next.t('notices.open') }))) {
+  if (
+    plain ||
+    (await confirm({
+      title: i18next.t('notices.openLink'),
+      message: href,
+      confirmLabel: i18next.t('notices.open'),
+    }))
+  ) {
     await Linking.openURL(href).catch(showError);
   }
 }
@@ -25,7 +32,12 @@ function Block({ block: { heading, quoted, depth, markers, spans }, tight }) {
     <View style={[styles.block, tight && styles.tight, quoted && styles.quoted]}>
       <View style={{ width: indent }} />
       {markers.length > 0 && <Text style={[styles.words, styles.marker]}>{markers.join(' ')}</Text>}
-      <Text selectable variant={heading ? 'heading' : 'body'} heading={heading && 3} style={[styles.fill, !heading && styles.words]}>
+      <Text
+        selectable
+        variant={heading ? 'heading' : 'body'}
+        heading={heading && 3}
+        style={[styles.fill, !heading && styles.words]}
+      >
         {spans.map((span, index) => (
           <Span
             key={index}
@@ -46,7 +58,11 @@ export default function FormattedText({ text }) {
   return (
     <View>
       {blocks.map((block, index) => (
-        <Block key={index} block={block} tight={index === 0 || blocks[index - 1].heading || (block.depth > 0 && blocks[index - 1].depth > 0)} />
+        <Block
+          key={index}
+          block={block}
+          tight={index === 0 || blocks[index - 1].heading || (block.depth > 0 && blocks[index - 1].depth > 0)}
+        />
       ))}
     </View>
   );

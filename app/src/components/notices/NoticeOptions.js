@@ -12,16 +12,37 @@ export function NoticeOptions({ form, published }) {
   const { t } = useTranslation();
   const [pinned, later] = useWatch({ control: form.control, name: ['pinned', 'later'] });
   const today = dayjs().format('YYYY-MM-DD');
-  const toggle = (name) => <ToggleField form={form} name={name} label={t(`notices.write.${name}`)} hint={t(`notices.write.${name}Hint`)} />;
+  const toggle = (name) => (
+    <ToggleField
+      form={form}
+      name={name}
+      label={t(`notices.write.${name}`)}
+      hint={t(`notices.write.${name}Hint`)}
+    />
+  );
   return (
     <>
       {toggle('needsConfirmation')}
       {toggle('pinned')}
-      {pinned && <DateField form={form} name="pinnedUntil" optional min={today} label={t('notices.write.pinnedUntil')} />}
+      {pinned && (
+        <DateField
+          form={form}
+          name="pinnedUntil"
+          optional
+          min={today}
+          label={t('notices.write.pinnedUntil')}
+        />
+      )}
       {toggle(published ? 'announceAgain' : 'later')}
       {later && !published && (
         <Inline align="flex-start" wrap>
-          <DateField form={form} name="publishDate" min={today} label={t('notices.write.date')} style={styles.date} />
+          <DateField
+            form={form}
+            name="publishDate"
+            min={today}
+            label={t('notices.write.date')}
+            style={styles.date}
+          />
           <TimeField form={form} name="publishTime" label={t('notices.write.time')} style={styles.time} />
         </Inline>
       )}

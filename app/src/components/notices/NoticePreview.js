@@ -10,7 +10,9 @@ import { NoticeArticle } from './NoticeArticle';
 
 function audienceNameOf({ departmentId, projectId, partnerCompanyId }, choices = {}) {
   const all = Object.values(choices).flat();
-  return joinParts(...[departmentId, projectId, partnerCompanyId].map((id) => all.find((item) => item.id === id)?.name));
+  return joinParts(
+    ...[departmentId, projectId, partnerCompanyId].map((id) => all.find((item) => item.id === id)?.name),
+  );
 }
 
 /** The last look before a notice goes out, with how many people it will reach. */

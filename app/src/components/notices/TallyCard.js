@@ -26,7 +26,12 @@ export function TallyCard({ notice, tally, onPress }) {
           </Text>
         )}
       </Inline>
-      <ProgressBar tone="success" height={8} label={summary} value={doneIn(notice, tally) / (tally.people || 1)} />
+      <ProgressBar
+        tone="success"
+        height={8}
+        label={summary}
+        value={doneIn(notice, tally) / (tally.people || 1)}
+      />
       {Boolean(more) && <Text variant="caption">{more}</Text>}
     </Card>
   );

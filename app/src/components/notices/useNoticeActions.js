@@ -36,12 +36,17 @@ export function useNoticeActions(notice, own) {
   });
 
   return [
-    own && { icon: Pencil, label: t('common.edit'), onPress: () => navigation.navigate('WriteNotice', { noticeId: id }) },
-    own && published && {
-      icon: pinned ? PinOff : Pin,
-      label: pinned ? t('notices.unpin') : t('notices.pin'),
-      onPress: () => save.mutate({ id, pinned: !pinned }, { onError: showError }),
+    own && {
+      icon: Pencil,
+      label: t('common.edit'),
+      onPress: () => navigation.navigate('WriteNotice', { noticeId: id }),
     },
+    own &&
+      published && {
+        icon: pinned ? PinOff : Pin,
+        label: pinned ? t('notices.unpin') : t('notices.pin'),
+        onPress: () => save.mutate({ id, pinned: !pinned }, { onError: showError }),
+      },
     published && (own || administer) && removal('withdraw', Undo2, withdraw),
     !published && own && removal('discard', Trash2, discard),
   ].filter(Boolean);

@@ -20,7 +20,9 @@ function toggleBold(text, { start, end }) {
     return { text: replaced(text, start, end, '****'), selection: caretAt(start + 2) };
   }
   // The stars must touch the words, and cannot span lines or take in a list's marker.
-  const part = text.slice(start, end).replace(/^([ \t]*(?:#{1,6} |[-*+] |\d+[.)] |> )?)(\S(?:.*\S)?)/gm, '$1**$2**');
+  const part = text
+    .slice(start, end)
+    .replace(/^([ \t]*(?:#{1,6} |[-*+] |\d+[.)] |> )?)(\S(?:.*\S)?)/gm, '$1**$2**');
   return { text: replaced(text, start, end, part), selection: caretAt(start + part.length) };
 }
 
@@ -29,7 +31,9 @@ function toggleLines(text, selection, { pattern, mark }) {
   const end = `${text}\n`.indexOf('\n', Math.max(selection.start, selection.end - 1));
   const lines = text.slice(start, end).split('\n');
   const remove = lines.every((line) => pattern.test(line));
-  const part = lines.map((line, index) => (remove ? '' : mark(index)) + line.replace(LINE_MARK, '')).join('\n');
+  const part = lines
+    .map((line, index) => (remove ? '' : mark(index)) + line.replace(LINE_MARK, ''))
+    .join('\n');
   return { text: replaced(text, start, end, part), selection: caretAt(start + part.length) };
 }
 

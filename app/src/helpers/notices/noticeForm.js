@@ -11,7 +11,8 @@ function checkMoment({ later, publishDate, publishTime }, check) {
   const refuse = (field, message) => check.addIssue({ code: 'custom', path: [field], message });
   if (!publishDate) refuse('publishDate', 'publish_time_missing');
   else if (!publishTime) refuse('publishTime', 'publish_time_missing');
-  else if (dayjs(`${publishDate}T${publishTime}`).isBefore(dayjs())) refuse('publishTime', 'publish_time_past');
+  else if (dayjs(`${publishDate}T${publishTime}`).isBefore(dayjs()))
+    refuse('publishTime', 'publish_time_past');
 }
 
 /** Checks the form, and gives the body of `POST /notices`. */
@@ -32,7 +33,15 @@ export const noticeFormSchema = z
     publishAt: later ? dayjs(`${publishDate}T${publishTime}`).toISOString() : null,
   }));
 
-const BLANK = { title: '', body: '', pinned: false, pinnedUntil: null, needsConfirmation: false, attachments: [], ...EVERYONE };
+const BLANK = {
+  title: '',
+  body: '',
+  pinned: false,
+  pinnedUntil: null,
+  needsConfirmation: false,
+  attachments: [],
+  ...EVERYONE,
+};
 
 export function noticeFormValues(notice = BLANK) {
   const moment = notice.publishAt ? dayjs(notice.publishAt) : dayjs().add(1, 'day').hour(8).minute(0);

@@ -4,7 +4,9 @@ import { joinParts } from '../format';
 /** "All partners", "Quality", "Employees · Harbour Logistics Centre". */
 export function audienceText({ audience, audienceName, partnerCompanyId }) {
   const named = audience === 'department' || partnerCompanyId;
-  return named && audienceName ? audienceName : joinParts(i18next.t(`alerts.audience.${audience}`), audienceName);
+  return named && audienceName
+    ? audienceName
+    : joinParts(i18next.t(`alerts.audience.${audience}`), audienceName);
 }
 
 export const tallyText = ({ needsConfirmation }, { people, read, confirmed }) =>

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { alertsApi } from '../../api/alertsApi';
 
-export const useAudienceChoices = () => useQuery({ queryKey: ['audiences', 'choices'], queryFn: alertsApi.audiences, staleTime: 0 });
+export const useAudienceChoices = () =>
+  useQuery({ queryKey: ['audiences', 'choices'], queryFn: alertsApi.audiences, staleTime: 0 });
 
 /** How many other people an audience reaches, or undefined while that is not known. */
 export function useReach({ audience, departmentId, projectId, partnerCompanyId }) {

@@ -49,7 +49,10 @@ export function useHome(inView) {
   useEffect(() => {
     if (!inView) return undefined;
     setNow(dayjs());
-    client.refetchQueries({ queryKey: HOME.queryKey, stale: outdated ? undefined : true }, { cancelRefetch: false });
+    client.refetchQueries(
+      { queryKey: HOME.queryKey, stale: outdated ? undefined : true },
+      { cancelRefetch: false },
+    );
     const timer = setInterval(() => setNow(dayjs()), 60_000);
     return () => clearInterval(timer);
   }, [client, inView, outdated]);

@@ -12,7 +12,8 @@ export function useInbox(category) {
   });
   const reads = useOutboxEntries(READ_KIND);
   const items = useMemo(() => {
-    const readHere = (alert) => reads.some(({ meta }) => meta.id === alert.id || meta.until >= alert.createdAt);
+    const readHere = (alert) =>
+      reads.some(({ meta }) => meta.id === alert.id || meta.until >= alert.createdAt);
     return list.items.map((alert) => ({ ...alert, unread: !alert.readAt && !readHere(alert) }));
   }, [list.items, reads]);
   return { ...list, items };

@@ -42,7 +42,10 @@ export function useNoticeList(filter, q) {
     [held, q, list.items],
   );
   const current = useWithReceipts(loaded);
-  const items = useMemo(() => current.filter((notice) => FILTERS[filter](notice, user)), [current, filter, user]);
+  const items = useMemo(
+    () => current.filter((notice) => FILTERS[filter](notice, user)),
+    [current, filter, user],
+  );
   return { ...list, items, data: held || list.data, partial: Boolean(held) };
 }
 
@@ -58,7 +61,12 @@ function heldNotice(client, id) {
 
 export function useNotice(id) {
   const client = useQueryClient();
-  const query = useQuery({ queryKey: ['notices', 'one', id], queryFn: () => noticesApi.get(id), enabled: Boolean(id), staleTime: 0 });
+  const query = useQuery({
+    queryKey: ['notices', 'one', id],
+    queryFn: () => noticesApi.get(id),
+    enabled: Boolean(id),
+    staleTime: 0,
+  });
   const notice = isUnavailable(query.error ?? {}) ? undefined : (query.data ?? heldNotice(client, id));
   const [data] = useWithReceipts(useMemo(() => (notice ? [notice] : []), [notice]));
   return { ...query, data };

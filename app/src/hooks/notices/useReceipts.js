@@ -23,7 +23,9 @@ export function sendRead(notice) {
 export const sendConfirmation = (notice) => queueReceipt('confirm', notice);
 
 function withReceipts(notice, entries) {
-  const own = entries.filter(({ meta, status }) => status !== 'refused' && meta.id === notice.id && meta.round === notice.round);
+  const own = entries.filter(
+    ({ meta, status }) => status !== 'refused' && meta.id === notice.id && meta.round === notice.round,
+  );
   if (own.length === 0) return notice;
   const confirmation = own.find(({ kind }) => kind === `${KIND}confirm`);
   return {

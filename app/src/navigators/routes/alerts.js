@@ -13,7 +13,14 @@ export default [
   {
     name: 'AlertSettings',
     path: 'alerts/settings',
-    menu: { group: 'device', order: 10, icon: BellRing, tone: 'warning', title: 'alerts.settings.title', useHint: useAlertSettingsHint },
+    menu: {
+      group: 'device',
+      order: 10,
+      icon: BellRing,
+      tone: 'warning',
+      title: 'alerts.settings.title',
+      useHint: useAlertSettingsHint,
+    },
     load: () => import('../../screens/alerts/AlertSettingsScreen'),
   },
 ];

@@ -8,10 +8,28 @@ export default [
   {
     name: 'Notices',
     path: 'notices',
-    menu: { group: 'work', order: 10, icon: Megaphone, tone: 'danger', title: 'notices.title', hint: 'notices.menuHint', useBadge: useUnreadNotices },
+    menu: {
+      group: 'work',
+      order: 10,
+      icon: Megaphone,
+      tone: 'danger',
+      title: 'notices.title',
+      hint: 'notices.menuHint',
+      useBadge: useUnreadNotices,
+    },
     load: () => import('../../screens/notices/NoticeListScreen'),
   },
-  { name: 'WriteNotice', path: 'write-notice', roles, load: () => import('../../screens/notices/WriteNoticeScreen') },
+  {
+    name: 'WriteNotice',
+    path: 'write-notice',
+    roles,
+    load: () => import('../../screens/notices/WriteNoticeScreen'),
+  },
   { name: 'Notice', path: 'notices/:noticeId', load: () => import('../../screens/notices/NoticeScreen') },
-  { name: 'NoticeReaders', path: 'notices/:noticeId/readers', roles, load: () => import('../../screens/notices/NoticeReadersScreen') },
+  {
+    name: 'NoticeReaders',
+    path: 'notices/:noticeId/readers',
+    roles,
+    load: () => import('../../screens/notices/NoticeReadersScreen'),
+  },
 ];

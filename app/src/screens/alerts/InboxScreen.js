@@ -44,8 +44,14 @@ export default function InboxScreen({ navigation }) {
 
   const readAll = () => readAlertsUntil(inbox.items[0].createdAt).catch(showError);
   const actions = [
-    !category && anyUnread && inbox.items.length > 0 && { icon: CheckCheck, label: t('alerts.readAll'), onPress: readAll },
-    { icon: Settings, label: t('alerts.settings.title'), onPress: () => navigation.navigate('AlertSettings') },
+    !category &&
+      anyUnread &&
+      inbox.items.length > 0 && { icon: CheckCheck, label: t('alerts.readAll'), onPress: readAll },
+    {
+      icon: Settings,
+      label: t('alerts.settings.title'),
+      onPress: () => navigation.navigate('AlertSettings'),
+    },
   ];
 
   return (
@@ -53,7 +59,13 @@ export default function InboxScreen({ navigation }) {
       title={t('alerts.title')}
       actions={actions}
       scroll={false}
-      top={<ChipBar options={[{ value: null, label: t('common.all') }, ...filters]} value={category} onChange={setCategory} />}
+      top={
+        <ChipBar
+          options={[{ value: null, label: t('common.all') }, ...filters]}
+          value={category}
+          onChange={setCategory}
+        />
+      }
     >
       <QueryList
         grouped

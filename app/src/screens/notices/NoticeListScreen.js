@@ -21,10 +21,22 @@ function ReadAllButton() {
   const { t } = useTranslation();
   const readAll = useReadAllNotices();
   async function ask() {
-    const question = { title: t('notices.readAllQuestion'), message: t('notices.readAllHint'), confirmLabel: t('alerts.readAll') };
+    const question = {
+      title: t('notices.readAllQuestion'),
+      message: t('notices.readAllHint'),
+      confirmLabel: t('alerts.readAll'),
+    };
     if (await confirm(question)) readAll.mutate(undefined, { onError: showError });
   }
-  return <Button variant="link" icon={CheckCheck} title={t('alerts.readAll')} loading={readAll.isPending} onPress={ask} />;
+  return (
+    <Button
+      variant="link"
+      icon={CheckCheck}
+      title={t('alerts.readAll')}
+      loading={readAll.isPending}
+      onPress={ask}
+    />
+  );
 }
 
 export default function NoticeListScreen({ navigation, route }) {
@@ -55,8 +67,15 @@ export default function NoticeListScreen({ navigation, route }) {
 
   const top = (
     <>
-      {searching && <SearchBox autoFocus placeholder={t('notices.searchHint')} value={typed} onChangeText={setTyped} />}
-      <Segments label={t('notices.title')} options={segments} value={filter} onChange={(value) => navigation.setParams({ filter: value })} />
+      {searching && (
+        <SearchBox autoFocus placeholder={t('notices.searchHint')} value={typed} onChangeText={setTyped} />
+      )}
+      <Segments
+        label={t('notices.title')}
+        options={segments}
+        value={filter}
+        onChange={(value) => navigation.setParams({ filter: value })}
+      />
     </>
   );
 
@@ -66,7 +85,8 @@ export default function NoticeListScreen({ navigation, route }) {
         icon: Megaphone,
         title: t(`notices.empty.${filter}`),
         message: t(`notices.emptyHint.${filter}`),
-        action: postNotices && ['all', 'mine'].includes(filter) && { label: t('notices.writeFirst'), onPress: write },
+        action: postNotices &&
+          ['all', 'mine'].includes(filter) && { label: t('notices.writeFirst'), onPress: write },
       };
 
   return (
@@ -79,11 +99,17 @@ export default function NoticeListScreen({ navigation, route }) {
           list.partial ? (
             <Banner message={t('notices.onlyHeld')} />
           ) : (
-            filter === 'unread' && !q && list.items.some((notice) => !notice.needsConfirmation) && <ReadAllButton />
+            filter === 'unread' &&
+            !q &&
+            list.items.some((notice) => !notice.needsConfirmation) && <ReadAllButton />
           )
         }
         renderItem={({ item }) => (
-          <NoticeCard notice={item} own={postNotices && item.authorId === user?.id} onPress={() => navigation.navigate('Notice', { noticeId: item.id })} />
+          <NoticeCard
+            notice={item}
+            own={postNotices && item.authorId === user?.id}
+            onPress={() => navigation.navigate('Notice', { noticeId: item.id })}
+          />
         )}
       />
     </Screen>

@@ -36,7 +36,14 @@ function RemindButton({ noticeId, waiting }) {
   const remind = useRemindReaders();
   const title = t('notices.readers.remind', { count: waiting });
   async function ask() {
-    if (!(await confirm({ title, message: t('notices.readers.remindHint'), confirmLabel: t('notices.readers.sendReminder') }))) return;
+    if (
+      !(await confirm({
+        title,
+        message: t('notices.readers.remindHint'),
+        confirmLabel: t('notices.readers.sendReminder'),
+      }))
+    )
+      return;
     remind.mutate(noticeId, {
       onSuccess: ({ reminded }) => showToast(t('notices.readers.reminded', { count: reminded })),
       onError: showError,
@@ -56,10 +63,18 @@ export default function NoticeReadersScreen({ route }) {
   const done = known ? doneIn(notice, tally) : 0;
   const waiting = known ? tally.people - done : 0;
 
-  const save = () => exportReaders(noticeId, `${t('notices.readers.title')} - ${notice.title.slice(0, 50)}.xlsx`, i18n.language).catch(showError);
+  const save = () =>
+    exportReaders(
+      noticeId,
+      `${t('notices.readers.title')} - ${notice.title.slice(0, 50)}.xlsx`,
+      i18n.language,
+    ).catch(showError);
   const segments = [
     { value: 'waiting', label: `${t('notices.readers.waiting')} ${waiting}` },
-    { value: 'done', label: `${t(`notices.readers.state.${notice?.needsConfirmation ? 'confirmed' : 'read'}`)} ${done}` },
+    {
+      value: 'done',
+      label: `${t(`notices.readers.state.${notice?.needsConfirmation ? 'confirmed' : 'read'}`)} ${done}`,
+    },
   ];
 
   return (
@@ -68,7 +83,9 @@ export default function NoticeReadersScreen({ route }) {
       subtitle={notice?.title}
       actions={[known && { icon: FileSpreadsheet, label: t('notices.readers.export'), onPress: save }]}
       scroll={false}
-      footer={waiting > 0 && notice.status === 'published' && <RemindButton noticeId={noticeId} waiting={waiting} />}
+      footer={
+        waiting > 0 && notice.status === 'published' && <RemindButton noticeId={noticeId} waiting={waiting} />
+      }
     >
       <QueryList
         grouped
@@ -77,7 +94,12 @@ export default function NoticeReadersScreen({ route }) {
           known && (
             <>
               <TallyCard notice={notice} tally={tally} />
-              <Segments label={t('notices.readers.title')} options={segments} value={state} onChange={setState} />
+              <Segments
+                label={t('notices.readers.title')}
+                options={segments}
+                value={state}
+                onChange={setState}
+              />
             </>
           )
         }

@@ -34,9 +34,20 @@ function ConfirmationFooter({ notice }) {
   const { t } = useTranslation();
   if (notice.confirmationUnsent) return <Banner tone="success" message={t('notices.confirmationUnsent')} />;
   if (notice.confirmedAt) {
-    return <Banner tone="success" message={t('notices.confirmedAt', { when: formatDateTime(notice.confirmedAt) })} />;
+    return (
+      <Banner
+        tone="success"
+        message={t('notices.confirmedAt', { when: formatDateTime(notice.confirmedAt) })}
+      />
+    );
   }
-  return <Button icon={Check} title={t('notices.confirm')} onPress={() => sendConfirmation(notice).catch(showError)} />;
+  return (
+    <Button
+      icon={Check}
+      title={t('notices.confirm')}
+      onPress={() => sendConfirmation(notice).catch(showError)}
+    />
+  );
 }
 
 export default function NoticeScreen({ navigation, route }) {
@@ -51,16 +62,35 @@ export default function NoticeScreen({ navigation, route }) {
   useReadReceipt(notice);
 
   const actions = [
-    menu.length > 0 && { icon: EllipsisVertical, label: t('common.options'), onPress: () => showActions({ title: notice.title, actions: menu }) },
+    menu.length > 0 && {
+      icon: EllipsisVertical,
+      label: t('common.options'),
+      onPress: () => showActions({ title: notice.title, actions: menu }),
+    },
   ];
 
   function footer() {
     if (!notice) return null;
     if (own && !notice.publishedAt) {
-      return <Button icon={Pencil} title={t('common.edit')} onPress={() => navigation.navigate('WriteNotice', { noticeId })} />;
+      return (
+        <Button
+          icon={Pencil}
+          title={t('common.edit')}
+          onPress={() => navigation.navigate('WriteNotice', { noticeId })}
+        />
+      );
     }
-    if (own && tally) return <TallyCard notice={notice} tally={tally} onPress={() => navigation.navigate('NoticeReaders', { noticeId })} />;
-    return notice.confirmedAt || awaitsConfirmation(notice, user) ? <ConfirmationFooter notice={notice} /> : null;
+    if (own && tally)
+      return (
+        <TallyCard
+          notice={notice}
+          tally={tally}
+          onPress={() => navigation.navigate('NoticeReaders', { noticeId })}
+        />
+      );
+    return notice.confirmedAt || awaitsConfirmation(notice, user) ? (
+      <ConfirmationFooter notice={notice} />
+    ) : null;
   }
 
   return (

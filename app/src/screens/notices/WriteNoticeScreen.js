@@ -57,7 +57,13 @@ function NoticeForm({ notice, title, navigation }) {
       <FormError form={form} />
       <Inline>
         {!published && (
-          <Button grow variant="neutral" title={t('notices.write.saveDraft')} loading={form.submitting && !previewed} onPress={() => submit(true)} />
+          <Button
+            grow
+            variant="neutral"
+            title={t('notices.write.saveDraft')}
+            loading={form.submitting && !previewed}
+            onPress={() => submit(true)}
+          />
         )}
         <Button grow title={t('notices.write.preview')} onPress={preview} />
       </Inline>
@@ -73,7 +79,13 @@ function NoticeForm({ notice, title, navigation }) {
       <AudienceField form={form} />
       <NoticeOptions form={form} published={published} />
       {previewed && (
-        <NoticePreview values={previewed} published={published} sending={form.submitting} onSend={() => submit(false)} onClose={() => setPreviewed(null)} />
+        <NoticePreview
+          values={previewed}
+          published={published}
+          sending={form.submitting}
+          onSend={() => submit(false)}
+          onClose={() => setPreviewed(null)}
+        />
       )}
     </Screen>
   );

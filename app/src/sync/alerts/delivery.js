@@ -33,7 +33,9 @@ function deliver(newestFirst, { skipFirstTime = false } = {}) {
     const ids = new Set([...newestFirst.map((alert) => alert.id), ...(seen ?? [])]);
     await personalCache.write(SEEN, [...ids].slice(0, MOST_SEEN));
     if (!seen && skipFirstTime) return;
-    const fresh = newestFirst.slice(0, MOST_AT_ONCE).filter(({ id, readAt }) => !readAt && !seen?.includes(id));
+    const fresh = newestFirst
+      .slice(0, MOST_AT_ONCE)
+      .filter(({ id, readAt }) => !readAt && !seen?.includes(id));
     for (const alert of fresh.reverse()) {
       alertReceived.emit(alert);
       await ring(alert);

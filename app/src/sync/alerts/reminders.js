@@ -32,7 +32,11 @@ async function apply(reminders) {
 async function reschedule(groups) {
   const silent = isMuted(store.getState(), 'schedule') || (await alertPermission.check()) !== 'granted';
   const all = Object.entries(groups).flatMap(([group, reminders]) =>
-    reminders.map((reminder) => ({ ...reminder, id: `reminder:${group}:${reminder.id}`, category: 'schedule' })),
+    reminders.map((reminder) => ({
+      ...reminder,
+      id: `reminder:${group}:${reminder.id}`,
+      category: 'schedule',
+    })),
   );
   await apply(silent ? [] : nearest(all, MOST_WAITING));
 }

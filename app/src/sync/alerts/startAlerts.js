@@ -39,7 +39,10 @@ function open(alert) {
 function listen() {
   quietly(setUpDevice)();
   // The person may have changed the permission in the system's settings.
-  const appState = AppState.addEventListener('change', (state) => state === 'active' && quietly(refreshReminders)());
+  const appState = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && quietly(refreshReminders)(),
+  );
   const stops = [
     () => appState?.remove(),
     alertArrived.on(quietly(deliverLive)),
@@ -56,7 +59,12 @@ function listen() {
 // The session also ends when Android destroys the screen; then the tokens stay, and so must the reminders.
 async function clearDevice() {
   if (heldTokens()) return;
-  await Promise.allSettled([cancelReminders(), systemAlerts.dismissAll(), systemAlerts.setBadge(0), backgroundCheck.stop()]);
+  await Promise.allSettled([
+    cancelReminders(),
+    systemAlerts.dismissAll(),
+    systemAlerts.setBadge(0),
+    backgroundCheck.stop(),
+  ]);
 }
 
 // Also in the background, where no screen is mounted.

@@ -13,7 +13,10 @@ export default async function alertRoutes(api) {
       schema: {
         tags,
         summary: 'Your alerts, newest first',
-        querystring: pageQuery.extend({ unread: flag.optional(), category: alertSchema.shape.category.optional() }),
+        querystring: pageQuery.extend({
+          unread: flag.optional(),
+          category: alertSchema.shape.category.optional(),
+        }),
         response: { 200: pageSchema(alertSchema) },
       },
     },
@@ -28,13 +31,27 @@ export default async function alertRoutes(api) {
 
   api.post(
     '/notifications/read-all',
-    { schema: { tags, summary: 'Mark your alerts as read', body: z.object({ until: instant.optional() }).nullish(), response: marked } },
+    {
+      schema: {
+        tags,
+        summary: 'Mark your alerts as read',
+        body: z.object({ until: instant.optional() }).nullish(),
+        response: marked,
+      },
+    },
     async ({ ctx, body }) => ({ marked: await readAlertsUntil(ctx, body?.until) }),
   );
 
   api.patch(
     '/me/push-enabled',
-    { schema: { tags, summary: 'Mute or unmute categories of alert', body: pushEnabledChanges, response: { 200: pushEnabledChanges } } },
+    {
+      schema: {
+        tags,
+        summary: 'Mute or unmute categories of alert',
+        body: pushEnabledChanges,
+        response: { 200: pushEnabledChanges },
+      },
+    },
     ({ ctx, body }) => setPushEnabled(ctx, body),
   );
 }

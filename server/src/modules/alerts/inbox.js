@@ -29,7 +29,10 @@ export async function countUnreadAlerts(ctx) {
 
 async function markRead(ctx, condition) {
   const query = ctx.db.updateTable('alerts').set({ readAt: ctx.now }).where('readAt', 'is', null);
-  return tellOwners(ctx, await query.where('userId', '=', ctx.user.id).where(condition).returning('userId').execute());
+  return tellOwners(
+    ctx,
+    await query.where('userId', '=', ctx.user.id).where(condition).returning('userId').execute(),
+  );
 }
 
 export const readAlert = (ctx, id) => markRead(ctx, sql`id = ${id}`);
@@ -42,7 +45,10 @@ export const readAlertsAbout = (ctx, links) => markRead(ctx, among('link', [link
 
 /** Takes an item's alerts from everyone but `keep`, when they may no longer see it. */
 export async function removeAlertsAbout(ctx, link, { keep = [] } = {}) {
-  const query = ctx.db.deleteFrom('alerts').where('link', '=', link).where(sql`not ${among('userId', keep)}`);
+  const query = ctx.db
+    .deleteFrom('alerts')
+    .where('link', '=', link)
+    .where(sql`not ${among('userId', keep)}`);
   tellOwners(ctx, await ctx.elevated(() => query.returning('userId').execute()));
 }
 

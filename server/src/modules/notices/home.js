@@ -22,7 +22,11 @@ export const noticesForHome = {
       .orderBy('publishedAt', 'desc')
       .limit(MOST_TO_CONFIRM + 1)
       .execute();
-    const latest = await published.orderBy('pinned', 'desc').orderBy('publishedAt', 'desc').limit(LATEST).execute();
+    const latest = await published
+      .orderBy('pinned', 'desc')
+      .orderBy('publishedAt', 'desc')
+      .limit(LATEST)
+      .execute();
     return {
       ...rows[0],
       noticesToConfirm: toConfirm.slice(0, MOST_TO_CONFIRM),

@@ -1,21 +1,40 @@
 import { z } from 'zod';
 import { idParams as params, pageSchema } from '#rules/common/fields.js';
-import { noticeChanges, noticeInput, noticeQuery, noticeSchema, receiptInput } from '#rules/notices/schemas.js';
+import {
+  noticeChanges,
+  noticeInput,
+  noticeQuery,
+  noticeSchema,
+  receiptInput,
+} from '#rules/notices/schemas.js';
 import { listNotices, readNotice } from './readNotices.js';
 import { confirmNotice, markAllRead, markRead } from './receipts.js';
 import { addNotice, discardNotice, editNotice, withdrawNotice } from './writeNotices.js';
 
 const config = { roles: ['notice.post'] };
-const about = (summary, parts, answer = noticeSchema) => ({ tags: ['notices'], summary, ...parts, response: { 200: answer } });
+const about = (summary, parts, answer = noticeSchema) => ({
+  tags: ['notices'],
+  summary,
+  ...parts,
+  response: { 200: answer },
+});
 
 export default async function noticeRoutes(api) {
   api.get(
     '/notices',
-    { schema: about('List notices, pinned first and then newest', { querystring: noticeQuery }, pageSchema(noticeSchema)) },
+    {
+      schema: about(
+        'List notices, pinned first and then newest',
+        { querystring: noticeQuery },
+        pageSchema(noticeSchema),
+      ),
+    },
     ({ ctx, query }) => listNotices(ctx, query),
   );
 
-  api.get('/notices/:id', { schema: about('Get a notice', { params }) }, ({ ctx, params }) => readNotice(ctx, params.id));
+  api.get('/notices/:id', { schema: about('Get a notice', { params }) }, ({ ctx, params }) =>
+    readNotice(ctx, params.id),
+  );
 
   api.post(
     '/notices',
@@ -25,7 +44,10 @@ export default async function noticeRoutes(api) {
 
   api.patch(
     '/notices/:id',
-    { config, schema: about('Edit your notice; draft: false publishes a draft', { params, body: noticeChanges }) },
+    {
+      config,
+      schema: about('Edit your notice; draft: false publishes a draft', { params, body: noticeChanges }),
+    },
     ({ ctx, params, body }) => editNotice(ctx, params.id, body),
   );
 
@@ -37,7 +59,10 @@ export default async function noticeRoutes(api) {
 
   api.post(
     '/notices/:id/withdraw',
-    { config: { roles: ['notice.post', 'company.admin'] }, schema: about('Take a notice and its alerts back', { params }) },
+    {
+      config: { roles: ['notice.post', 'company.admin'] },
+      schema: about('Take a notice and its alerts back', { params }),
+    },
     ({ ctx, params }) => withdrawNotice(ctx, params.id),
   );
 

@@ -56,7 +56,12 @@ export async function remindTheRest(ctx, id) {
   if (notice.remindedAt && ctx.now - new Date(notice.remindedAt) < REMINDER_GAP_MINUTES * 60_000) {
     throw againstRule('reminded_recently', 'They were reminded less than an hour ago.');
   }
-  const waiting = await withReaders(ctx, id, (people) => people.select('id').where(sql`reached and not done`).execute());
+  const waiting = await withReaders(ctx, id, (people) =>
+    people
+      .select('id')
+      .where(sql`reached and not done`)
+      .execute(),
+  );
   const userIds = waiting.map((person) => person.id);
   await alertAbout(ctx, notice, userIds, notice.needsConfirmation ? 'remindToConfirm' : 'remindToRead');
   await ctx.db.updateTable('notices').set({ remindedAt: ctx.now }).where('id', '=', id).execute();

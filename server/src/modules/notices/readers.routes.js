@@ -11,7 +11,15 @@ const config = { roles: ['notice.post'] };
 export default async function readerRoutes(api) {
   api.get(
     '/notices/:id/tally',
-    { config, schema: { tags, summary: 'How many have read and confirmed your notice', params, response: { 200: tallySchema } } },
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'How many have read and confirmed your notice',
+        params,
+        response: { 200: tallySchema },
+      },
+    },
     ({ ctx, params }) => tallyOf(ctx, params.id),
   );
 
@@ -19,7 +27,13 @@ export default async function readerRoutes(api) {
     '/notices/:id/readers',
     {
       config,
-      schema: { tags, summary: 'Who has read and confirmed your notice', params, querystring: readerQuery, response: { 200: pageSchema(readerSchema) } },
+      schema: {
+        tags,
+        summary: 'Who has read and confirmed your notice',
+        params,
+        querystring: readerQuery,
+        response: { 200: pageSchema(readerSchema) },
+      },
     },
     ({ ctx, params, query }) => listReaders(ctx, params.id, query),
   );
@@ -28,7 +42,12 @@ export default async function readerRoutes(api) {
     '/notices/:id/readers.xlsx',
     {
       config: { ...config, slow: true },
-      schema: { tags, summary: 'The same list as a workbook', params, querystring: z.object({ language: z.enum(Object.keys(SHEET_WORDS)).default('en') }) },
+      schema: {
+        tags,
+        summary: 'The same list as a workbook',
+        params,
+        querystring: z.object({ language: z.enum(Object.keys(SHEET_WORDS)).default('en') }),
+      },
     },
     async (request, reply) => {
       const list = await request.transact((ctx) => everyReader(ctx, request.params.id));
@@ -39,7 +58,15 @@ export default async function readerRoutes(api) {
 
   api.post(
     '/notices/:id/remind',
-    { config, schema: { tags, summary: 'Alert those who have not yet read or confirmed', params, response: { 200: z.object({ reminded: z.int() }) } } },
+    {
+      config,
+      schema: {
+        tags,
+        summary: 'Alert those who have not yet read or confirmed',
+        params,
+        response: { 200: z.object({ reminded: z.int() }) },
+      },
+    },
     ({ ctx, params }) => remindTheRest(ctx, params.id),
   );
 }

@@ -30,7 +30,12 @@ const update = (ctx, id, values) =>
 
 /** Locks the notice. The policies give it to its author only. */
 export const ownNotice = (ctx, id) =>
-  ctx.db.selectFrom('notices').selectAll().where('id', '=', id).forUpdate().executeTakeFirstOrThrow(unavailable);
+  ctx.db
+    .selectFrom('notices')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(unavailable);
 
 async function checkDates(ctx, { draft, pinned, pinnedUntil, publishAt }) {
   if (draft) return;
@@ -95,7 +100,11 @@ async function announceEdit(ctx, before, after, announceAgain) {
   if (announceAgain) {
     await update(ctx, after.id, { round: after.round + 1, remindedAt: null });
     await ctx.elevated(() =>
-      ctx.db.deleteFrom('noticeReads').where('noticeId', '=', after.id).where('userId', '<>', after.authorId).execute(),
+      ctx.db
+        .deleteFrom('noticeReads')
+        .where('noticeId', '=', after.id)
+        .where('userId', '<>', after.authorId)
+        .execute(),
     );
     await alertAbout(ctx, after, kept, 'updated');
   } else if (after.needsConfirmation && !before.needsConfirmation) {

@@ -8,7 +8,14 @@ import { Inline } from '../../Inline';
 
 // One line for each card. It shows for those who have its `screen`.
 const FIGURES = [
-  { field: 'unreadNotices', icon: Megaphone, tone: 'danger', label: 'home.unread', screen: 'Notices', link: '/notices' },
+  {
+    field: 'unreadNotices',
+    icon: Megaphone,
+    tone: 'danger',
+    label: 'home.unread',
+    screen: 'Notices',
+    link: '/notices',
+  },
 ];
 
 export function Figures({ home }) {
@@ -16,9 +23,18 @@ export function Figures({ home }) {
   const screens = useScreens();
   return (
     <Inline align="stretch">
-      {FIGURES.filter(({ screen }) => screens.some(({ name }) => name === screen)).map(({ field, icon, tone, label, link }) => (
-        <FigureCard key={field} icon={icon} tone={tone} value={formatNumber(home[field])} label={t(label)} onPress={() => openLink(link)} />
-      ))}
+      {FIGURES.filter(({ screen }) => screens.some(({ name }) => name === screen)).map(
+        ({ field, icon, tone, label, link }) => (
+          <FigureCard
+            key={field}
+            icon={icon}
+            tone={tone}
+            value={formatNumber(home[field])}
+            label={t(label)}
+            onPress={() => openLink(link)}
+          />
+        ),
+      )}
     </Inline>
   );
 }

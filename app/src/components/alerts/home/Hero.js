@@ -15,7 +15,8 @@ import { Touchable } from '../../Touchable';
 
 const ACTION_HEIGHT = 56;
 
-const partOfDay = (hour) => (hour >= 4 && hour < 12 ? 'morning' : hour >= 12 && hour < 18 ? 'afternoon' : 'evening');
+const partOfDay = (hour) =>
+  hour >= 4 && hour < 12 ? 'morning' : hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
 
 /** The greeting and the bell, with the person's main `action` (`{icon, label, onPress}`) floating on its edge. */
 export function Hero({ now, home, action }) {
@@ -31,7 +32,11 @@ export function Hero({ now, home, action }) {
         colors={gradients.hero}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 1 }}
-        style={[styles.gradient, { paddingTop: useSafeAreaInsets().top + space.xl }, action && styles.underAction]}
+        style={[
+          styles.gradient,
+          { paddingTop: useSafeAreaInsets().top + space.xl },
+          action && styles.underAction,
+        ]}
       >
         <Inline style={[page.column, styles.greeting]}>
           <View style={styles.words}>
@@ -67,7 +72,11 @@ export function Hero({ now, home, action }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, shadows, space }) => ({
-  gradient: { paddingBottom: space.xl, borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
+  gradient: {
+    paddingBottom: space.xl,
+    borderBottomLeftRadius: radius.xl,
+    borderBottomRightRadius: radius.xl,
+  },
   underAction: { paddingBottom: space.xl + ACTION_HEIGHT / 2 },
   greeting: { paddingHorizontal: space.lg },
   words: { flex: 1, gap: 2 },

@@ -28,7 +28,10 @@ export function ToConfirm({ home }) {
   const navigation = useNavigation();
   const notices = useWithReceipts(home.noticesToConfirm).filter((notice) => !notice.confirmedAt);
   if (notices.length === 0 && !home.moreToConfirm) return null;
-  const more = { label: t('home.seeAll'), onPress: () => navigation.navigate('Notices', { filter: 'unconfirmed' }) };
+  const more = {
+    label: t('home.seeAll'),
+    onPress: () => navigation.navigate('Notices', { filter: 'unconfirmed' }),
+  };
   return (
     <>
       <SectionTitle title={t('notices.pleaseConfirm')} link={home.moreToConfirm && more} />
@@ -45,14 +48,24 @@ export function LatestNotices({ home }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shownAbove = (notice) => home.noticesToConfirm.some(({ id }) => id === notice.id);
-  const notices = useWithReceipts(home.latestNotices).filter((notice) => notice.confirmedAt || !shownAbove(notice));
+  const notices = useWithReceipts(home.latestNotices).filter(
+    (notice) => notice.confirmedAt || !shownAbove(notice),
+  );
   if (notices.length === 0) return null;
   return (
     <>
-      <SectionTitle title={t('notices.title')} link={{ label: t('home.allNotices'), onPress: () => navigation.navigate('Notices') }} />
+      <SectionTitle
+        title={t('notices.title')}
+        link={{ label: t('home.allNotices'), onPress: () => navigation.navigate('Notices') }}
+      />
       <RowGroup>
         {notices.map((notice) => (
-          <NoticeRow key={notice.id} notice={notice} icon={notice.pinned ? Pin : Megaphone} tone={notice.pinned ? 'accent' : 'neutral'} />
+          <NoticeRow
+            key={notice.id}
+            notice={notice}
+            icon={notice.pinned ? Pin : Megaphone}
+            tone={notice.pinned ? 'accent' : 'neutral'}
+          />
         ))}
       </RowGroup>
     </>
