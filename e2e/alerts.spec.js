@@ -1,3 +1,4 @@
+import { sendAlert } from '#modules/alerts/sendAlert.js';
 import { post } from '../server/test/notices/kit.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
 
@@ -57,7 +58,6 @@ test('notifications open their item, can be muted, and come once after a gap in 
   setOffline(company, true);
   await expect(page.getByText(/^Offline/)).toBeVisible();
   await company.api.asUser({ userId: company.admin.id }, async (ctx) => {
-    const { sendAlert } = await import('#modules/alerts/sendAlert.js');
     await sendAlert(ctx, [person.id], {
       category: 'notice',
       kind: 'notice.posted',
@@ -97,9 +97,12 @@ test('a link survives a sign-in and a cold start, and a forbidden one says so', 
   await button(page, 'Back').click();
   await expect(button(page, /^0 Unread/)).toBeVisible();
 
-  company.faults.delayMs = 60_000;
-  company.faults.only = /^\/home/;
+  // Home never answers, so what shows is from the device.
+  await page.waitForTimeout(1500);
+  await page.route(
+    (url) => url.pathname === '/home',
+    () => {},
+  );
   await page.reload();
   await expect(button(page, /For everyone/)).toBeVisible();
-  company.faults.delayMs = 0;
 });
