@@ -1,14 +1,11 @@
 import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { chromium } from '@playwright/test';
-import { run } from './run.js';
+import { findProgram, run } from './run.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    NAMES.map((name) => join(folder, name)),
-  );
+  const onPath = NAMES.map((name) => findProgram(name));
   return [process.env.CHROMIUM, ...onPath, chromium.executablePath()].find(
     (path) => path && existsSync(path),
   );

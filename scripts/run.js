@@ -1,9 +1,15 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
+
+export const findProgram = (name, otherFolders = []) =>
+  [...otherFolders, ...process.env.PATH.split(delimiter)]
+    .map((folder) => join(folder, name))
+    .find(existsSync);
 
 /** Runs a command in the project's root, and ends this script if it fails. */
 export function run(command, args, { cwd = root, env } = {}) {

@@ -28,6 +28,7 @@ export async function buildServer(settings, { clock = realClock, extend } = {}) 
     logger: { level: settings.logLevel, serializers },
     // Room for the ids of every member in the largest project.
     bodyLimit: 8 * MB,
+    trustProxy: settings.trustProxy,
     pluginTimeout: 0,
     forceCloseConnections: 'idle',
   });

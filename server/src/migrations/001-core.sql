@@ -4,11 +4,17 @@ begin
   if not exists (select from pg_roles where rolname = 'portal_app') then
     create role portal_app nologin;
   end if;
-  if not pg_has_role('portal_app', 'member') then
-    grant portal_app to current_user;
-  end if;
 exception when duplicate_object or unique_violation then
   null; -- Roles are shared by the cluster, and another database just made it.
+end $$;
+
+do $$
+begin
+  grant portal_app to current_user;
+exception when insufficient_privilege or unique_violation then
+  if not pg_has_role('portal_app', 'member') then
+    raise;
+  end if;
 end $$;
 
 grant usage on schema public to portal_app;

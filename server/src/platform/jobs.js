@@ -1,25 +1,16 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
+
+const HEARTBEAT_MS = 5000;
+const SILENT_SECONDS = 30;
 
 /** Background work on pg-boss. A job can run again after a crash, so handlers must be safe to repeat. */
 export function createJobs({ database, log }) {
   const handlers = new Map();
-
-  async function executeSql(text, values) {
-    const client = await database.pool.connect();
-    try {
-      return await client.query(text, values);
-    } catch (error) {
-      // pg-boss sends BEGIN ... COMMIT as one text, and a failure leaves that transaction open.
-      await client.query('rollback');
-      throw error;
-    } finally {
-      client.release();
-    }
-  }
-
-  const boss = new PgBoss({ db: { executeSql } });
-  boss.on('error', (error) => log.error({ err: error }, 'job queue'));
+  const runningIds = new Set();
+  const report = (error) => log.error({ err: error }, 'job queue');
+  const boss = new PgBoss({ db: { executeSql: database.query } }).on('error', report);
+  let heartbeat;
 
   async function run(name, data) {
     try {
@@ -28,6 +19,33 @@ export function createJobs({ database, log }) {
       log.error({ err: error, job: name }, 'job failed');
       throw error;
     }
+  }
+
+  // pg-boss gives up on a dead process's job only at the job's time limit, which for a conversion is long.
+  // So running jobs are touched, and those that nobody touches go back in the queue.
+  async function reviveOrphans(silentSeconds) {
+    await sql`
+      update pgboss.job set
+        started_on = now(),
+        state = case when id = any (${[...runningIds]}) then 'active'
+                     when retry_count < retry_limit then 'retry' else 'failed' end::pgboss.job_state
+      where state = 'active'
+        and (id = any (${[...runningIds]}) or started_on <= now() - ${silentSeconds} * interval '1 second')
+    `.execute(database.db);
+  }
+
+  async function work(name, entry) {
+    const { cron, ...own } = entry.options;
+    const options = { name, retryLimit: 5, retryDelay: 2, retryBackoff: true, ...own };
+    await boss.createQueue(name, options);
+    await boss.updateQueue(name, options);
+    if (cron) await boss.schedule(name, cron);
+    entry.workerId = await boss.work(name, { pollingIntervalSeconds: 5 }, async ([job]) => {
+      runningIds.add(job.id);
+      await run(name, job.data).finally(() => runningIds.delete(job.id));
+      // More may be waiting behind this one.
+      boss.notifyWorker(entry.workerId);
+    });
   }
 
   return {
@@ -46,17 +64,20 @@ export function createJobs({ database, log }) {
     }),
     async start() {
       await boss.start();
-      for (const [name, entry] of handlers) {
-        const { cron, ...options } = entry.options;
-        await boss.createQueue(name, { name, retryLimit: 5, retryDelay: 2, retryBackoff: true, ...options });
-        if (cron) await boss.schedule(name, cron);
-        entry.workerId = await boss.work(name, { pollingIntervalSeconds: 5 }, async ([job]) => {
-          await run(name, job.data);
-          // More may be waiting behind this one.
-          boss.notifyWorker(entry.workerId);
-        });
+      // An embedded database has no other process, so whatever was running is dead.
+      await reviveOrphans(database.embedded ? 0 : SILENT_SECONDS);
+      heartbeat = setInterval(() => reviveOrphans(SILENT_SECONDS).catch(report), HEARTBEAT_MS).unref();
+      for (const [name, entry] of handlers) await work(name, entry);
+
+      const restored = await database.db.selectFrom('restoredJobs').selectAll().execute();
+      for (const { id, name, data, startAfter } of restored) {
+        await boss.send(name, data, { id, startAfter });
+        await database.db.deleteFrom('restoredJobs').where('id', '=', id).execute();
       }
     },
-    stop: () => boss.stop({ timeout: 5000 }),
+    async stop() {
+      clearInterval(heartbeat);
+      await boss.stop({ timeout: 5000 });
+    },
   };
 }

@@ -1,18 +1,27 @@
-import { connectDatabase } from './database/connect.js';
+import { join } from 'node:path';
+import { backupName, takeBackup } from './backup/takeBackup.js';
 import { migrate } from './database/migrate.js';
 import { transactionRunner } from './database/transactions.js';
 import { scheduleUpkeep } from './database/upkeep.js';
-import { openFiles } from './files/openFiles.js';
 import { createJobs } from './jobs.js';
 import { createLive } from './live.js';
+import { relayLiveEvents } from './liveRelay.js';
+import { openStorage } from './openStorage.js';
 import { notSignedIn } from './refusals.js';
 
 /** Opens the services that every area uses, puts them on `api`, and closes them with it. */
 export async function openPlatform(api, settings, clock) {
   const { log } = api;
-  const database = connectDatabase(settings, log);
+  const { database, files } = await openStorage(settings, log);
   api.addHook('onClose', database.close);
-  await migrate(database.db);
+  await migrate(database.db, async () => {
+    if (!database.embedded) return;
+    const { folder } = await takeBackup(
+      { database, files },
+      join(settings.backupDir, backupName('before-upgrade')),
+    );
+    log.info({ folder }, 'backed up before the upgrade');
+  });
   if (database.embedded) api.addHook('onClose', scheduleUpkeep(database.db, log));
 
   const jobs = createJobs({ database, log });
@@ -26,8 +35,8 @@ export async function openPlatform(api, settings, clock) {
   });
   // Dropped like a lost signal, so that devices come back by themselves.
   api.addHook('preClose', async () => void live.io.engine.close());
+  if (!database.embedded) api.addHook('onClose', relayLiveEvents(live.io, { ...settings, database, log }));
 
-  const files = await openFiles(settings);
   const transactions = transactionRunner({ database, clock, live, jobs, log });
   const services = { settings, clock, database, jobs, live, files, ...transactions };
   for (const [name, service] of Object.entries(services)) api.decorate(name, service);

@@ -69,11 +69,15 @@ export async function startServer({
   return Object.assign(server, { anonymous: apiClient(server.url) });
 }
 
+export function setUp({ url }, timeZone = 'Asia/Seoul') {
+  const company = { code: SETUP_CODE, companyName: 'Test Steel', timeZone };
+  return setUpAdmin(url, { ...company, name: 'Admin', loginId: 'admin', password: PASSWORD });
+}
+
 /** A server with a company and its `admin`. Each person is also a client that calls as them. */
-export async function startCompany({ timeZone = 'Asia/Seoul', ...options } = {}) {
+export async function startCompany({ timeZone, ...options } = {}) {
   const server = await startServer(options);
-  const setup = { code: SETUP_CODE, companyName: 'Test Steel', timeZone, name: 'Admin' };
-  const admin = await setUpAdmin(server.url, { ...setup, loginId: 'admin', password: PASSWORD });
+  const admin = await setUp(server, timeZone);
   let count = 0;
 
   return Object.assign(server, {

@@ -32,7 +32,7 @@ export async function emptySnapshot() {
   return path;
 }
 
-async function onServer(connectionString, statement) {
+export async function onServer(connectionString, statement) {
   const client = new pg.Client({ connectionString });
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -59,7 +59,7 @@ test('pages cover a list once, in order', async () => {
 test('every table has row-level security, and every view that requests read obeys it', async () => {
   const { rows } = await sql`
     select relname from pg_class
-    where relnamespace = 'public'::regnamespace and relname not like 'kysely%'
+    where relnamespace = 'public'::regnamespace
       and (relkind = 'r' and not relrowsecurity
         or relkind = 'v' and has_table_privilege('portal_app', oid, 'select')
           and not coalesce(reloptions::text ~ 'security_invoker=(true|on)', false))`.execute(

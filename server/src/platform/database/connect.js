@@ -26,14 +26,16 @@ let preparedCount = 0;
 /** Planning a query under row-level security often costs more than running it, so plans are kept. */
 class PreparingClient extends pg.Client {
   #names = new Map();
+  #lost;
 
   constructor(options) {
     super(options);
-    // A connection lost while checked out also rejects its query, which is where it is handled.
-    this.on('error', () => {});
+    this.on('error', (error) => (this.#lost ??= error));
   }
 
   query(text, values, callback) {
+    // The rollback that follows a lost connection then reports the cause, such as a full disk.
+    if (this.#lost) return Promise.reject(this.#lost);
     if (!Array.isArray(values) || values.length === 0) return super.query(text, values, callback);
     if (!this.#names.has(text) && this.#names.size < MOST_PREPARED && values.length <= MOST_PREPARED_VALUES) {
       this.#names.set(text, `s${preparedCount++}`);
@@ -60,11 +62,25 @@ export function connectDatabase({ databaseUrl, dataDir, inMemory }, log) {
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 
+  /** For libraries that bring their own SQL. Unlike `pool.query`, a failure keeps the connection. */
+  async function query(text, values) {
+    const client = await pool.connect();
+    try {
+      return await client.query(text, values);
+    } catch (error) {
+      // pg-boss sends BEGIN ... COMMIT as one text, and a failure leaves that transaction open.
+      await client.query('rollback');
+      throw error;
+    } finally {
+      client.release();
+    }
+  }
+
   async function close() {
     await pool.end();
     await embedded?.close();
     unlock?.();
   }
 
-  return { db, pool, embedded, close };
+  return { db, query, embedded, close };
 }

@@ -5,8 +5,13 @@ import { MessageChannel, Worker } from 'node:worker_threads';
 /** Stands where `pg` expects a TCP socket, so both engines share one driver and one dialect. */
 class WorkerSocket extends Duplex {
   #worker;
-  #receive = (bytes) => this.push(Buffer.from(bytes.buffer));
-  #fail = (cause) => this.destroy(new Error('Connection terminated: the database stopped', { cause }));
+  #reason = 'it stopped';
+  #receive = (message) =>
+    message.fatal ? (this.#reason = message.fatal) : this.push(Buffer.from(message.buffer));
+  #fail = (cause) => {
+    const error = new Error(`Connection terminated: ${cause?.message ?? this.#reason}`);
+    this.destroy(Object.assign(error, /No space left/i.test(error.message) && { code: 'ENOSPC' }));
+  };
 
   constructor(worker) {
     super();
@@ -48,8 +53,10 @@ export function embeddedEngine({ folder, snapshot }) {
   function runningWorker() {
     worker ??= new Worker(new URL('embeddedWorker.js', import.meta.url), { workerData: { folder, snapshot } })
       // The socket reports the failure, and the next connection starts a new worker.
-      .on('error', () => {})
-      .on('exit', () => (worker = undefined));
+      .on('error', () => (worker = undefined))
+      .on('exit', function forget() {
+        if (worker === this) worker = undefined;
+      });
     return worker;
   }
 

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, opendir, rm, stat } from 'node:fs/promises';
+import { copyFile, link, mkdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { moveFileDurably, syncPath } from '../durable.js';
 
@@ -18,14 +18,9 @@ export async function openDiskStore(dataDir) {
       await moveFileDurably(path, pathOf(key));
     },
     read: async (key) => createReadStream(pathOf(key)),
+    // A hard link costs no space, and is safe because the file never changes. Another disk needs a copy.
+    copyTo: (key, path) => link(pathOf(key), path).catch(() => copyFile(pathOf(key), path)),
     withPath: (key, use) => use(pathOf(key)),
     remove: (key) => rm(pathOf(key), { force: true }),
-    async *list() {
-      for await (const folder of await opendir(root)) {
-        for await (const { name: key } of await opendir(join(root, folder.name))) {
-          yield { key, storedAt: (await stat(pathOf(key))).mtime };
-        }
-      }
-    },
   };
 }

@@ -12,13 +12,16 @@ export async function contentTypeOf(path) {
   return VIEWABLE_TYPES.includes(mime) ? mime : 'application/octet-stream';
 }
 
-export async function openFiles({ dataDir }) {
-  const store = await openDiskStore(dataDir);
+export async function openFiles({ dataDir, s3 }, db) {
   const scratchDir = join(dataDir, 'scratch');
   await mkdir(scratchDir, { recursive: true, mode: 0o700 });
   const scratchPath = () => join(scratchDir, randomUUID());
+  // The S3 client is large, so it loads only where it is used.
+  const store = await (s3
+    ? (await import('./s3Store.js')).openS3Store(s3, scratchPath)
+    : openDiskStore(dataDir));
 
-  /** Stores a scratch file, or `bytes`, for good. Pass the result to `recordFile`. */
+  /** Stores a scratch file, or `bytes`, for good, outside any transaction. Pass the result to `recordFile`. */
   async function put({ name, bytes, path = scratchPath() }) {
     if (bytes) await writeFile(path, bytes);
     const file = {
@@ -27,9 +30,10 @@ export async function openFiles({ dataDir }) {
       contentType: await contentTypeOf(path),
       size: (await stat(path)).size,
     };
+    await db.insertInto('looseFiles').values({ key: file.key }).execute();
     await store.put(file.key, path);
     return file;
   }
 
-  return { ...store, put, scratchDir, scratchPath };
+  return { ...store, put, putAs: store.put, scratchDir, scratchPath };
 }

@@ -17,7 +17,7 @@ function asRefusal(error) {
   if (/^22...$/.test(code))
     return invalid('invalid', 'A value is out of range or has a forbidden character.');
   if (DISK_FULL.test(code))
-    return new Refusal(507, 'disk_full', "The server's disk is full. Nothing was saved.");
+    return new Refusal(507, 'disk_full', "The server's disk is full. Tell its administrator.");
   if (DATABASE_AWAY.test(code) || /^Connection terminated|not queryable/.test(error.message)) {
     return new Refusal(503, 'server_busy', 'The database is not answering. Try again in a moment.');
   }

@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '../refusals.js';
+import { sharedCounters } from './sharedCounters.js';
 
 const own = ["'self'", 'blob:', 'data:'];
 
@@ -24,6 +25,9 @@ export async function protect(api, settings) {
   await api.register(rateLimit, {
     max: settings.rateLimit,
     timeWindow: 60_000,
+    store: sharedCounters(api.database.db),
+    // With the database away the request fails anyway, and with a clearer answer.
+    skipOnError: true,
     // By account, because a whole factory shares one address.
     keyGenerator: (request) => request.identity?.userId ?? request.ip,
     errorResponseBuilder: (_request, { max, after }) =>

@@ -25,7 +25,7 @@ function unreadable(error) {
 }
 
 /** Streams the route's upload to a scratch file, which is removed after the answer unless it was stored. */
-export async function receiveUpload(request, reply) {
+async function readUpload(request, reply) {
   const { maxBytes, fields = z.object({}) } = request.routeOptions.config.upload;
   const overLimit = () =>
     tooLarge('file_too_large', `The file is over the limit of ${maxBytes / MB} MB.`, {
@@ -57,6 +57,10 @@ export async function receiveUpload(request, reply) {
   await checkClaim(upload, part.mimetype);
   return upload;
 }
+
+export const receiveUpload = (request, reply) =>
+  // Whatever is left of the body is discarded, or the next request on this connection would wait behind it.
+  readUpload(request, reply).finally(() => request.raw.unpipe().resume());
 
 export const acceptUploads = (api) =>
   api.register(multipart, { limits: { files: 1, fields: 30, fieldSize: FORM_OVERHEAD } });
