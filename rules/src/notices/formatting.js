@@ -2,14 +2,15 @@ import MarkdownIt from 'markdown-it';
 import koreanFriendly from 'markdown-it-cjk-friendly';
 
 const SAFE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
+const DEEPEST = 100;
 const LINE_BREAKS = ['softbreak', 'hardbreak'];
 const STYLES = { strong: 'bold', em: 'italic' };
 
 // Only what is listed here is formatting. HTML and pictures from other sites are not, so they never load.
-const markdown = new MarkdownIt('zero', { html: false, linkify: true, maxNesting: 100 }).enable([
+// Nor are backslashes, which begin network paths and stand for the won sign on Korean keyboards.
+const markdown = new MarkdownIt('zero', { html: false, linkify: true, maxNesting: DEEPEST }).enable([
   'blockquote',
   'emphasis',
-  'escape',
   'heading',
   'link',
   'linkify',
@@ -51,7 +52,13 @@ export function parseBody(body) {
     markers = [];
   };
 
-  markdown.parse(body, {}).forEach((token, index, tokens) => {
+  const tokens = markdown.parse(body, {});
+  // The parser drops whatever is nested past its limit.
+  if (tokens.some((token) => token.level >= DEEPEST - 1)) {
+    add([{ text: body }]);
+    return blocks;
+  }
+  tokens.forEach((token, index) => {
     if (token.type === 'list_item_open') markers.push(token.info ? token.info + token.markup : '•');
     if (token.type === 'list_item_close' && markers.length > 0) add([]);
     if (token.tag in open) open[token.tag] += token.nesting;
