@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -19,13 +18,11 @@ export async function buildPage() {
   const template = await readFile(at('src/page/page.html'), 'utf8');
   return {
     html: template.replace('<script></script>', () => `<script>${script}</script>`),
-    scriptHash: `sha256-${createHash('sha256').update(script).digest('base64')}`,
   };
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) {
-  const { html, scriptHash } = await buildPage();
+  const { html } = await buildPage();
   await mkdir(at('dist'), { recursive: true });
   await writeFile(at('dist/page.html'), html);
-  await writeFile(at('dist/page.csp-hash'), scriptHash);
 }

@@ -23,6 +23,10 @@ export class FrameLoop {
     Object.assign(this, { rig, draw, onRest });
   }
 
+  get isBusy() {
+    return this.#request !== 0 || this.#settleTimer !== 0;
+  }
+
   invalidate() {
     this.#request ||= requestAnimationFrame((now) => this.#frame(now));
   }
@@ -33,11 +37,11 @@ export class FrameLoop {
   }
 
   /** Draws without waiting for the display, in place of any frame that was due. */
-  drawNow(pixels) {
+  drawNow(detail) {
     cancelAnimationFrame(this.#request);
     clearTimeout(this.#settleTimer);
-    this.#request = 0;
-    this.draw(pixels);
+    this.#request = this.#settleTimer = 0;
+    this.draw(detail);
   }
 
   #frame(now) {
@@ -47,7 +51,7 @@ export class FrameLoop {
     this.#moved = false;
     if (moving) this.#judge(now);
     else this.#lastAt = 0;
-    this.drawNow(moving ? MOTION_PIXELS[this.#level] : REST_PIXELS);
+    this.drawNow({ pixels: moving ? MOTION_PIXELS[this.#level] : REST_PIXELS });
     if (this.rig.isAnimating) this.invalidate();
     else if (moving) this.#settleTimer = setTimeout(() => this.invalidate(), SETTLE_MS);
     else this.onRest();

@@ -34,7 +34,7 @@ export class Viewer {
     this.rig = new Rig({ onChange: () => this.loop.cameraMoved(), heightOf: () => this.size.height });
     this.loop = new FrameLoop({
       rig: this.rig,
-      draw: (pixels) => this.#draw(pixels),
+      draw: (detail) => this.#draw(detail),
       onRest: () => this.#reportPose(),
     });
     this.measure();
@@ -127,10 +127,10 @@ export class Viewer {
     return null;
   }
 
-  #draw(pixels) {
+  #draw(detail) {
     if (!this.scene || !this.renderer || this.renderer.gl.isContextLost()) return;
     const { scene, view, looks, section, theme } = this;
-    this.renderer.draw({ scene, view, looks, section, theme, pixels });
+    this.renderer.draw({ scene, view, looks, section, theme, detail });
     this.framesDrawn++;
   }
 

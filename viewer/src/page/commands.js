@@ -31,7 +31,7 @@ export function commandsFor(viewer) {
         const model = await readModel(await loadBytes(command.url));
         if (opening !== command) return;
         viewer.show(model, command);
-        viewer.loop.drawNow(REST_PIXELS);
+        viewer.loop.drawNow({ pixels: REST_PIXELS });
         if (viewer.renderer) report({ type: 'shown', drawn: drawnSerials(viewer.scene) });
       } catch (error) {
         if (opening === command)

@@ -1,15 +1,24 @@
 import { Vector3 } from 'three/src/math/Vector3.js';
-import { poseLookingAt } from './camera/pose.js';
+import { pan, poseLookingAt } from './camera/pose.js';
 import { MOTION_PIXELS } from './FrameLoop.js';
 import { REST_PIXELS } from './scene/detail.js';
 
-const PIXELS = { rest: REST_PIXELS, moving: MOTION_PIXELS.at(-1), full: 0 };
+const DETAILS = {
+  rest: { pixels: REST_PIXELS },
+  moving: { pixels: MOTION_PIXELS.at(-1) },
+  full: { pixels: REST_PIXELS, full: true },
+};
 
 /** What tests and benchmarks use to drive the page frame by frame. Points are relative to the model's origin. */
 export const probeOf = (viewer) => ({
   lookAt: (camera) => viewer.rig.jumpTo(poseLookingAt(camera)),
+  /** Slides the picture by device pixels, or by fractions of one. */
+  shift(right, down) {
+    const { height } = viewer.canvas;
+    viewer.rig.jumpTo(pan(viewer.rig.pose, right / height, down / height));
+  },
   /** Draws at once: 'rest', 'moving' as on a device that cannot keep up, or the 'full' geometry. */
-  draw: (detail = 'rest') => viewer.loop.drawNow(PIXELS[detail]),
+  draw: (detail = 'rest') => viewer.loop.drawNow(DETAILS[detail]),
   pick: (x, y, radius) => viewer.pickAt({ x, y }, radius)?.serial ?? null,
   project: (point) => viewer.view.project(new Vector3(...point)),
   /** Where the middle of a member's main part shows. */
@@ -20,6 +29,6 @@ export const probeOf = (viewer) => ({
   state: () => ({
     pose: viewer.rig.pose,
     framesDrawn: viewer.framesDrawn,
-    animating: viewer.rig.isAnimating,
+    busy: viewer.loop.isBusy,
   }),
 });

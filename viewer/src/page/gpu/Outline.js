@@ -1,10 +1,18 @@
 import { LAYER } from '../../protocol.js';
 import { REST_PIXELS, cellFor } from '../scene/detail.js';
-import { expandParts } from '../scene/expand.js';
+import { expandMeshes } from '../scene/meshes.js';
+import { quadIndices } from '../scene/ribbons.js';
 import { PartTree } from '../scene/PartTree.js';
-import { uploadMesh } from './MeshCache.js';
+import { upload } from './upload.js';
 
 const FLOATS = 7;
+const LAYOUT = {
+  stride: FLOATS * 4,
+  attributes: [
+    ['FLOAT', 3, 0],
+    ['FLOAT', 4, 12],
+  ],
+};
 const MOST_INDICES = 90_000;
 
 /** A band round the selected members. They keep their own colour, so a change of stage shows at once. */
@@ -33,14 +41,11 @@ export class Outline {
     this.dispose();
     this.#cell = cell;
     const quads = quadsAlong(expandWithinBudget(scene, this.#selection.parts, cell));
-    this.count = quads.indices.length;
-    this.#mesh = uploadMesh(gl, quads, FLOATS * 4, () =>
-      gl.vertexAttribPointer(1, 4, gl.FLOAT, false, FLOATS * 4, 12),
-    );
+    this.#mesh = upload(gl, quads, LAYOUT);
   }
 
   draw() {
-    this.#mesh.draw(this.gl.TRIANGLES, 0, this.count);
+    this.#mesh.runs.quads?.draw(this.gl.TRIANGLES);
   }
 
   dispose() {
@@ -50,7 +55,7 @@ export class Outline {
 }
 
 function expandWithinBudget(scene, parts, cell) {
-  const mesh = expandParts(scene, parts, cell);
+  const mesh = expandMeshes(scene, parts, cell);
   return mesh.runs.triangles > MOST_INDICES ? expandWithinBudget(scene, parts, cell * 4) : mesh;
 }
 
@@ -62,7 +67,6 @@ function quadsAlong({ vertices: source, indices, runs }) {
     if (indices[i] < next) ends.push(indices[i], next);
   }
   const vertices = new Float32Array(ends.length * 2 * FLOATS);
-  const quads = new Uint32Array(ends.length * 3);
   for (let vertex = 0; vertex < ends.length * 2; vertex++) {
     const end = vertex >> 1;
     for (let axis = 0; axis < 3; axis++) {
@@ -71,7 +75,5 @@ function quadsAlong({ vertices: source, indices, runs }) {
     }
     vertices[vertex * FLOATS + 6] = vertex % 2 ? 1 : -1;
   }
-  const corners = [0, 1, 2, 0, 2, 3];
-  for (let i = 0; i < quads.length; i++) quads[i] = Math.floor(i / 6) * 4 + corners[i % 6];
-  return { vertices, indices: quads };
+  return { vertices, indices: quadIndices(ends.length / 2), runs: { quads: ends.length * 3 } };
 }

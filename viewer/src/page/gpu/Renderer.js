@@ -35,13 +35,12 @@ export class Renderer {
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MAG_FILTER, gl.NEAREST);
     gl.enable(gl.POLYGON_OFFSET_FILL);
     this.#program('lit');
-    this.#program('flat');
   }
 
-  draw({ scene, view, looks, section, theme, pixels }) {
+  draw({ scene, view, looks, section, theme, detail }) {
     const { gl } = this;
     this.#adopt(scene, looks);
-    const meshes = this.#meshes.meshesFor(chooseDetail(scene, view, pixels, section));
+    const meshes = this.#meshes.meshesFor(chooseDetail(scene, view, detail, section), detail.full);
     for (const mesh of meshes) {
       if (mesh.looksVersion !== looks.version) mesh.layers = looks.layersOf(mesh.members);
       mesh.looksVersion = looks.version;
@@ -52,7 +51,7 @@ export class Renderer {
       looks: this.#texture,
       plane: section?.plane ?? [0, 0, 0, 0],
     };
-    const moving = pixels > REST_PIXELS;
+    const moving = detail.pixels > REST_PIXELS;
 
     gl.viewport(0, 0, gl.drawingBufferWidth, gl.drawingBufferHeight);
     gl.clearColor(...this.#shared.backdrop, 1);
@@ -66,7 +65,7 @@ export class Renderer {
       covered = true;
       if (layer === LAYER.selected) this.#drawOutline(looks, view, theme, moving);
       const wash = [...unitColor(theme.ghost), layer === LAYER.ghost ? GHOST_WASH : 0];
-      this.#drawLayer(present, { layer, wash, ...(layer === LAYER.selected && { haze: [0, 0, 0] }) }, moving);
+      this.#drawLayer(present, { layer, wash, ...(layer === LAYER.selected && { haze: [0, 0, 0] }) });
     }
   }
 
@@ -85,27 +84,26 @@ export class Renderer {
     gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA8, LOOKS_WIDTH, rows, 0, gl.RGBA, gl.UNSIGNED_BYTE, looks.texels);
   }
 
-  #drawLayer(meshes, uniforms, moving) {
+  #drawLayer(meshes, uniforms) {
     const { gl } = this;
-    const drawFaces = (culled, offset) => {
-      gl.cullFace(culled);
-      gl.polygonOffset(offset, offset * 2);
-      for (const mesh of meshes) mesh.draw(gl.TRIANGLES, 0, mesh.runs.triangles);
+    const drawRun = (run, mode, kind, ink = NO_INK) => {
+      const having = meshes.filter((mesh) => mesh[run]);
+      if (having.length > 0) this.#use(kind, { ...uniforms, ink });
+      for (const mesh of having) mesh[run].draw(mode);
     };
     gl.enable(gl.DEPTH_TEST);
     gl.enable(gl.CULL_FACE);
-    this.#use('lit', uniforms);
-    drawFaces(gl.BACK, 1);
-
-    const flat = this.#use('flat', { ...uniforms, ink: NO_INK });
-    for (const { draw, runs } of meshes)
-      draw(gl.LINES, runs.triangles, runs.lines + (moving ? 0 : runs.dots));
-    setUniforms(flat, { ink: EDGE_INK });
-    for (const { draw, runs } of meshes) draw(gl.LINES, runs.triangles + runs.lines + runs.dots, runs.edges);
+    gl.cullFace(gl.BACK);
+    gl.polygonOffset(1, 2);
+    drawRun('triangles', gl.TRIANGLES, 'lit');
+    drawRun('lines', gl.LINES, 'flat');
+    drawRun('edges', gl.LINES, 'flat', EDGE_INK);
+    drawRun('ribbons', gl.TRIANGLES, 'ribbon');
     if (!this.#cut) return;
     // The inside of a solid shows only where the plane opens it, and there it reads as the cut face.
-    setUniforms(flat, { ink: CAP_INK });
-    drawFaces(gl.FRONT, 2);
+    gl.cullFace(gl.FRONT);
+    gl.polygonOffset(2, 4);
+    drawRun('triangles', gl.TRIANGLES, 'flat', CAP_INK);
   }
 
   #drawOutline(looks, view, theme, moving) {
@@ -136,15 +134,16 @@ export class Renderer {
 }
 
 function frameUniforms(view, theme) {
-  const { right, back, up, size, near, far } = view;
+  const { right, back, up, near, far } = view;
   // From above and over the viewer's left shoulder, so that top, web and end never match.
   const light = back.clone().multiplyScalar(0.42).addScaledVector(right, -0.42).addScaledVector(up, 0.2);
   light.z += 0.55;
   return {
     matrix: view.matrix.elements,
+    eye: view.eye.toArray(),
     target: view.pose.target,
     light: light.normalize().toArray(),
-    pixel: [view.metresPerPixel, 2 / (size.width * size.pixelRatio)],
+    pixel: view.metresPerPixel,
     haze: [near + (far - near) * 0.2, HAZE / ((far - near) * 0.8), HAZE],
     backdrop: unitColor(theme.background),
   };

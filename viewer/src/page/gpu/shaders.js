@@ -1,5 +1,6 @@
 import { LOOKS_WIDTH } from '../Looks.js';
-import { TAG } from '../scene/expand.js';
+import { RIBBON_STEPS_PER_METRE } from '../scene/ribbons.js';
+import { TAG } from '../scene/tag.js';
 
 const header = (defines) =>
   `#version 300 es\n${defines.map((name) => `#define ${name}\n`).join('')}precision highp float;\n`;
@@ -17,11 +18,16 @@ ${way} float vBeyond;
 const MEMBER_VERTEX = `
 layout(location = 0) in vec3 position;
 layout(location = 1) in uint tag;
+#ifdef RIBBON
+layout(location = 2) in ivec3 acrossSteps;
+layout(location = 3) in ivec3 throughSteps;
+#endif
 uniform mat4 matrix;
 uniform sampler2D looks;
 uniform float layer;
+uniform vec3 eye;
 uniform vec3 target;
-uniform vec2 pixel; // metres at one metre's depth, and clip units across
+uniform float pixel; // its size at one metre's depth
 uniform vec3 haze; // the depth where it starts, its gain a metre, its limit
 uniform vec3 backdrop;
 uniform vec4 wash; // a colour, and how much of it replaces the member's own
@@ -31,27 +37,38 @@ ${VARYINGS('out')}
 void main() {
   int member = int(tag & ${2 ** TAG.widthShift - 1}u);
   vec4 look = texelFetch(looks, ivec2(member & ${LOOKS_WIDTH - 1}, member >> ${Math.log2(LOOKS_WIDTH)}), 0);
-  vec4 clip = matrix * vec4(position, 1.);
+  vec3 point = position;
+#ifdef RIBBON
+  // Turn the quad to the eye, and give it the width that the part's cross-section has from there.
+  vec3 across = vec3(acrossSteps), through = vec3(throughSteps), sight = position - eye;
+  float least = float(tag >> ${TAG.mainShift}) * .51 * pixel * length(sight);
+  vec3 outward = normalize(cross(across, through));
+  sight = normalize(sight);
+  vec3 side = normalize(cross(outward, sight) + across * 1e-8);
+  mat3 ways = mat3(side * (gl_VertexID % 2 == 0 ? -1. : 1.), cross(sight, side), -sight);
+  vec3 reach = (abs(across * ways) + abs(through * ways)) / ${RIBBON_STEPS_PER_METRE}.;
+  point += ways * max(reach * vec3(1., 1., .7), vec3(least, least, 0.));
+#endif
+  vec4 clip = matrix * vec4(point, 1.);
   float depth = max(clip.w, .01);
 
   // Facets a pixel wide would only shimmer, so a part that thin takes one tone, by the way it runs.
-  float pixels = exp2(float((tag >> ${TAG.widthShift}) & 255u) / 8.) * .001 / (depth * pixel.x);
+  float pixels = exp2(float((tag >> ${TAG.widthShift}) & 255u) / 8.) * .001 / (depth * pixel);
   float along = float((tag >> ${TAG.axisShift}) & 3u);
   float tone = .98 - .11 * along;
   float hazy = clamp((depth - haze.x) * haze.y, 0., haze.z);
   vec3 color = mix(look.rgb, wash.rgb, wash.a);
 #ifdef LIT
-  float relief = clamp((pixels - 1.5) / 4.5, 0., 1.) * (1. - .75 * wash.a);
+  float relief = clamp((pixels - 3.) / 6., 0., 1.) * (1. - .75 * wash.a);
   tone = mix(tone, .9, relief);
   vSurface = vec4(position - target, relief * (1. - hazy));
-#else
-  tone = mix(tone, ink.x, clamp((pixels - 3.) / 9., 0., 1.) * ink.y);
+#elif defined FLAT
+  tone = mix(tone, ink.x, clamp((pixels - 6.) / 14., 0., 1.) * ink.y);
 #endif
   vColor = mix(color * mix(tone, 1., .7 * wash.a), backdrop, hazy);
 #ifdef CUT
   vBeyond = dot(plane, vec4(position, 1.));
 #endif
-  clip.x += float(tag >> ${TAG.nudgeShift}) * 1.5 * pixel.y * clip.w;
   gl_Position = abs(look.a * 255. - layer) < .5 ? clip : vec4(2., 2., 2., 1.);
 }`;
 
@@ -99,6 +116,6 @@ void main() {
 
 /** Vertex and fragment source. Discarding slows every pixel, so only a section's programs do it. */
 export function shaderSources(kind, cut) {
-  const start = header([...(kind === 'lit' ? ['LIT'] : []), ...(cut ? ['CUT'] : [])]);
+  const start = header([kind.toUpperCase(), ...(cut ? ['CUT'] : [])]);
   return [start + (kind === 'outline' ? OUTLINE_VERTEX : MEMBER_VERTEX), start + MEMBER_FRAGMENT];
 }

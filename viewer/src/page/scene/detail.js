@@ -1,4 +1,4 @@
-import { CELLS_TO_SHOW } from './expand.js';
+import { CELLS_TO_SHOW } from './sortParts.js';
 import { FITTING_METRES } from './Scene.js';
 import { FINEST_CELL } from './simplify.js';
 
@@ -20,11 +20,11 @@ export const cellFor = (view, box, pixels) =>
 
 /**
  * The runs of parts in view, nearest first, each with the cell size to draw it at.
- * With `pixels` at 0 that is the full geometry.
+ * With `full`, nothing is too small.
  */
-export function chooseDetail(scene, view, pixels, section) {
+export function chooseDetail(scene, view, { pixels, full }, section) {
   const chosen = [];
-  const tooSmall = (longest, box) => longest < cellFor(view, box, pixels) * CELLS_TO_SHOW;
+  const tooSmall = (longest, box) => !full && longest < cellFor(view, box, pixels) * CELLS_TO_SHOW;
 
   function visit(node, longest) {
     const { box, parts } = node;

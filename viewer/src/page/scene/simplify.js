@@ -5,48 +5,34 @@ import { areaVector } from './surface.js';
  * @property {ArrayLike<number>} positions
  * @property {ArrayLike<number>} triangles
  * @property {number[]} lines  What has become too thin for triangles.
- * @property {number[]} edges  Creases, inked over the triangles.
+ * @property {() => number[]} edges  Creases, inked over the triangles.
  */
 
-const NONE = [];
-const ONE_LINE = [0, 1];
 /** Vertices lie on a 0.5 mm grid, so a lattice this fine would merge next to nothing. */
 export const FINEST_CELL = 0.001;
-const CELLS_FOR_EDGES = 2.5;
 
 /**
- * Merges the vertices that share a cell of a lattice laid over the shape, which moves none by more
- * than a cell along an axis. So a flange becomes a sheet, a bolt hole closes, and a rod becomes a line.
+ * Merges the vertices that share a cell of a lattice laid over the shape, which moves none by much more
+ * than a cell along an axis. So a flange becomes a sheet, a bolt hole closes, and a curved rail a line.
  * @returns {Form}
  */
 export function simplify(shape, cell) {
-  if (cell <= FINEST_CELL) {
-    return { positions: shape.positions, triangles: shape.triangles, lines: NONE, edges: shape.creases };
-  }
-  if (shape.width < cell) return { positions: axisOf(shape), triangles: NONE, lines: ONE_LINE, edges: NONE };
-
+  if (cell <= FINEST_CELL) return formOf(shape.positions, shape.triangles, [], () => shape.creases);
   const { positions, merged } = snap(shape, cell);
   const { triangles, slivers } = mergeTriangles(shape.triangles, merged, positions);
-  const lines = linesLeft(slivers, triangles, positions, cell);
-  const inked = shape.width >= cell * CELLS_FOR_EDGES && triangles.length > 0;
-  const edges = inked ? distinctPairs(shape.creases.map((vertex) => merged[vertex])) : NONE;
-  // A sheet seen edge-on covers no pixel.
-  if (!inked && shape.thickness < cell && triangles.length > 0)
-    lines.push(...longestSide(triangles, positions));
-  return { positions, triangles, lines, edges };
+  return formOf(positions, triangles, linesLeft(slivers, triangles, positions, cell), () =>
+    triangles.length > 0 ? distinctPairs(shape.creases.map((vertex) => merged[vertex])) : [],
+  );
 }
 
-function axisOf({ min, size, longAxis }) {
-  const ends = [0, 0, 0, 0, 0, 0];
-  for (let axis = 0; axis < 3; axis++) ends[axis] = ends[axis + 3] = min[axis] + size[axis] / 2;
-  ends[longAxis] = min[longAxis];
-  ends[longAxis + 3] = min[longAxis] + size[longAxis];
-  return ends;
+function formOf(positions, triangles, lines, findEdges) {
+  let edges;
+  return { positions, triangles, lines, edges: () => (edges ??= findEdges()) };
 }
 
 /** An even number of steps puts a lattice plane through the middle, where a web lies. */
 function stepsAcross(size, cell) {
-  if (size < cell) return 0;
+  if (size < cell / 2) return 0;
   return size < cell * 1.5 ? 1 : 2 * Math.ceil(size / cell / 2 - 0.25);
 }
 
@@ -143,13 +129,4 @@ function linesLeft(slivers, triangles, positions, cell) {
     if (!onSurface[a] || !onSurface[b] || gap(positions, a, b) > cell * 3) loose.push(a, b);
   }
   return distinctPairs(loose, sides);
-}
-
-function longestSide(triangles, positions) {
-  let longest = [triangles[0], triangles[1]];
-  for (let i = 0; i < triangles.length; i++) {
-    const side = [triangles[i], triangles[i % 3 === 2 ? i - 2 : i + 1]];
-    if (gap(positions, ...side) > gap(positions, ...longest)) longest = side;
-  }
-  return longest;
 }

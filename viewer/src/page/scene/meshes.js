@@ -1,0 +1,70 @@
+import { CELLS_FOR_MESH } from './sortParts.js';
+import { tagOf } from './tag.js';
+
+/** Each attribute is a type, a count and a byte offset: here the position and the tag. */
+export const MESH_LAYOUT = {
+  stride: 16,
+  attributes: [
+    ['FLOAT', 3, 0],
+    ['UNSIGNED_INT', 1, 12],
+  ],
+};
+
+const CELLS_FOR_EDGES = 4;
+const NONE = [];
+
+/** 0xffff restarts a primitive in WebGL 2, so it cannot name a vertex. */
+export const indexArrayFor = (vertexCount) => (vertexCount < 0xffff ? Uint16Array : Uint32Array);
+
+/** Places the shapes of some parts, simplified unless `full`, into one mesh with three runs of indices. */
+export function expandMeshes(scene, list, cell, full) {
+  const { parts, shapes, rotations } = scene;
+  const formOf = scene.formsAt(full ? 0 : cell);
+  function edgesOf(part, form) {
+    const { width, thickness } = shapes[parts.shape[part]];
+    // Seen edge-on, a member that is one plate shows by its edges alone.
+    const isSheet = thickness < cell * 0.7 && width >= cell * CELLS_FOR_MESH && scene.isMain(part);
+    return width >= cell * CELLS_FOR_EDGES || isSheet ? form.edges() : NONE;
+  }
+
+  let vertexCount = 0;
+  const runs = { triangles: 0, lines: 0, edges: 0 };
+  for (let i = 0; i < list.length; i++) {
+    const form = formOf(parts.shape[list[i]]);
+    vertexCount += form.positions.length / 3;
+    runs.triangles += form.triangles.length;
+    runs.lines += form.lines.length;
+    runs.edges += edgesOf(list[i], form).length;
+  }
+
+  const vertices = new Float32Array(vertexCount * 4);
+  const tags = new Uint32Array(vertices.buffer);
+  const indices = new (indexArrayFor(vertexCount))(runs.triangles + runs.lines + runs.edges);
+  let triangleAt = 0;
+  let lineAt = runs.triangles;
+  let edgeAt = lineAt + runs.lines;
+  let vertex = 0;
+  for (let i = 0; i < list.length; i++) {
+    const part = list[i];
+    const form = formOf(parts.shape[part]);
+    const { positions, triangles, lines } = form;
+    const edges = edgesOf(part, form);
+    for (let j = 0; j < triangles.length; j++) indices[triangleAt++] = vertex + triangles[j];
+    for (let j = 0; j < lines.length; j++) indices[lineAt++] = vertex + lines[j];
+    for (let j = 0; j < edges.length; j++) indices[edgeAt++] = vertex + edges[j];
+
+    const r = parts.rotation[part] * 9;
+    const tag = tagOf(scene, part);
+    for (let from = 0; from < positions.length; from += 3, vertex++) {
+      for (let axis = 0; axis < 3; axis++) {
+        vertices[vertex * 4 + axis] =
+          parts.position[part * 3 + axis] +
+          positions[from] * rotations[r + axis] +
+          positions[from + 1] * rotations[r + 3 + axis] +
+          positions[from + 2] * rotations[r + 6 + axis];
+      }
+      tags[vertex * 4 + 3] = tag;
+    }
+  }
+  return { vertices, indices, runs };
+}
