@@ -1,8 +1,9 @@
 // Builds the 3D page and the web app, when their sources have changed.
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { root, run, runExpo, whenChanged } from './run.js';
+import { root, run, runExpo } from './run.js';
 
 const NOT_SOURCE = /^(node_modules|dist|test|android|ios|\.expo)$/;
 
@@ -28,8 +29,14 @@ const sources = [
   ...['app', 'rules', 'viewer'].flatMap((name) => filesIn(root + name, NOT_SOURCE)),
 ];
 
-await whenChanged(sources, `${root}app/dist/.built`, () => {
+const hash = createHash('sha256');
+for (const file of sources) hash.update(file.slice(root.length)).update(readFileSync(file));
+const digest = hash.digest('hex');
+const stamp = `${root}app/dist/.built`;
+
+if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== digest) {
   run('node', ['viewer/build.js']);
   runExpo(['export', '--platform', 'web']);
   precompress(`${root}app/dist`);
-});
+  writeFileSync(stamp, digest);
+}

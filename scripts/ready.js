@@ -1,5 +1,5 @@
 // Makes a fresh clone ready to run. Later calls find nothing to do.
 import { installPackages } from './packages.js';
 
-await installPackages();
+installPackages();
 await import('./build.js');

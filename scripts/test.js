@@ -1,7 +1,8 @@
-// Lint and every test. Name parts to run only those: npm test -- lint unit app browser
+// Lint and every test. Name parts to run only those: npm test -- lint unit postgres app browser
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { emptySnapshot } from '#testkit/databases.js';
+import { needsPostgres, startPostgres } from '#testkit/services.js';
 import { ensureChromium } from './chromium.js';
 import { root, run } from './run.js';
 
@@ -10,15 +11,28 @@ const testsIn = (folder) =>
     .filter((name) => name.endsWith('.test.js'))
     .map((name) => join(folder, name));
 
-const nodeTests = (folders, env) =>
-  run('node', ['--test', '--test-reporter=spec', ...folders.flatMap(testsIn)], { env });
+const nodeTests = (files, env) => run('node', ['--test', '--test-reporter=spec', ...files], { env });
+
+// These start their own databases, or use none.
+const SAME_ON_BOTH = /^server.test.(operations|model)/;
 
 const PARTS = {
   lint() {
     run('npx', ['eslint', '.']);
     run('npx', ['prettier', '--check', '.']);
   },
-  unit: () => nodeTests(['rules/test', 'viewer/test', 'server/test']),
+  unit: () => nodeTests(['server/test', 'viewer/test', 'rules/test'].flatMap(testsIn)),
+  async postgres() {
+    if (needsPostgres.skip)
+      return console.log(`Skipped the server's tests on PostgreSQL: ${needsPostgres.skip}`);
+    const postgres = await startPostgres();
+    try {
+      const files = testsIn('server/test').filter((file) => !SAME_ON_BOTH.test(file));
+      nodeTests(files, { TEST_DATABASE_URL: postgres.url });
+    } finally {
+      await postgres.close();
+    }
+  },
   app: () => run('npm', ['test', '-w', 'app']),
   browser: () => run('npx', ['playwright', 'test']),
 };
