@@ -1,5 +1,3 @@
-import { eventually } from './live.js';
-
 /** A member list of `count` pieces, each with a mark of its own. */
 export function memberList(count) {
   const rows = Array.from(
