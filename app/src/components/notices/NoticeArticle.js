@@ -39,7 +39,7 @@ export function NoticeArticle({ notice }) {
           </Text>
         </View>
       </Inline>
-      <Divider />
+      <Divider inset={0} />
       <Suspense>
         <FormattedText text={notice.body} />
       </Suspense>

@@ -14,7 +14,11 @@ export function NoticePills({ notice, detailed }) {
   const pills = [
     status === 'draft' && { label: t('notices.draft') },
     status === 'withdrawn' && { label: t('notices.withdrawn') },
-    status === 'scheduled' && { tone: 'info', icon: Clock, label: formatDateTime(notice.publishAt) },
+    status === 'scheduled' && {
+      tone: 'info',
+      icon: Clock,
+      label: t('notices.scheduledFor', { when: formatDateTime(notice.publishAt) }),
+    },
     pinned && { tone: 'accent', label: pin },
     needsConfirmation &&
       !confirmedAt &&

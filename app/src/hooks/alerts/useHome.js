@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { alertsApi } from '../../api/alertsApi';
 import { coalesce } from '../../helpers/concurrency';
 import { systemAlerts } from '../../libs/systemAlerts';
-import { onTopic } from '../../sync/topics';
+import { onTopic, refreshTopic } from '../../sync/topics';
 
 // The first two feed badges that show on other screens too. The rest matter only while Home is in view.
 const BADGE_TOPICS = ['notices', 'notifications'];
@@ -20,7 +20,9 @@ function useRefreshOn(topics, active) {
   const client = useQueryClient();
   useEffect(() => {
     const refresh = coalesce(() =>
-      client.invalidateQueries({ queryKey: HOME.queryKey, refetchType: active ? 'active' : 'none' }),
+      active
+        ? refreshTopic('home')
+        : client.invalidateQueries({ queryKey: HOME.queryKey, refetchType: 'none' }),
     );
     // After a gap in the connection everything is refreshed anyway.
     const stops = topics.map((topic) => onTopic(topic, ({ missed }) => missed || refresh()));

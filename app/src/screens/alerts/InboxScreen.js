@@ -29,6 +29,7 @@ function AlertRow({ alert }) {
       title={alert.title}
       subtitle={joinParts(alertLine(alert), formatAgo(alert.createdAt))}
       end={alert.unread && <UnreadDot />}
+      chevron={false}
       onPress={open}
       style={alert.unread && { backgroundColor: `${tones.accent.solid}12` }}
     />

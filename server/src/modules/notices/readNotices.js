@@ -6,13 +6,12 @@ import { searchTermsOf } from '#rules/notices/search.js';
 // Written into the statement, so that a kept plan can use the partial indexes.
 export const isPublished = sql`notices.status = 'published'`;
 
-const myReceipt = (column) =>
-  sql`(select ${sql.ref(column)} from notice_reads where notice_id = notices.id and user_id = my_id())`;
+const MY_RECEIPT = sql`from notice_reads where notice_id = notices.id and user_id = (select my_id())`;
 
-export const isUnread = sql`${myReceipt('readAt')} is null`;
+export const isUnread = sql`not exists (select ${MY_RECEIPT})`;
 export const awaitsMyConfirmation = sql`
-  needs_confirmation and author_id <> (select my_id()) and not exists (
-    select from notice_reads where notice_id = notices.id and confirmed_at is not null)`;
+  needs_confirmation and author_id <> (select my_id())
+  and not exists (select ${MY_RECEIPT} and confirmed_at is not null)`;
 
 export const selectNotices = (db) =>
   db
@@ -27,8 +26,8 @@ export const selectNotices = (db) =>
         (select name from departments where id = department_id),
         (select name from projects where id = project_id),
         (select name from partner_companies where id = partner_company_id)), '')`.as('audienceName'),
-      sql`author_id = my_id() or not (${isUnread})`.as('read'),
-      myReceipt('confirmedAt').as('confirmedAt'),
+      sql`author_id = my_id() or (select read_at ${MY_RECEIPT}) is not null`.as('read'),
+      sql`(select confirmed_at ${MY_RECEIPT})`.as('confirmedAt'),
     ]);
 
 const withOwnReceipt = ({ user }, notice) =>
