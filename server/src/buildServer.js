@@ -25,7 +25,7 @@ const serializers = {
 /** The whole server, not yet listening. `extend` lets tests add hooks before any route exists. */
 export async function buildServer(settings, { clock = realClock, extend } = {}) {
   const api = Fastify({
-    logger: { level: settings.logLevel, serializers },
+    logger: { level: settings.logLevel, stream: settings.logStream, serializers },
     // Room for the ids of every member in the largest project.
     bodyLimit: 8 * MB,
     trustProxy: settings.trustProxy,

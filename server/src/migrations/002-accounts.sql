@@ -23,20 +23,31 @@ create table users (
   status text not null check (status in ('pending', 'active', 'rejected', 'disabled')),
   push_enabled jsonb not null default '{"approval": true, "notice": true, "schedule": true}',
   created_at timestamptz not null default request_time(),
+  senior_until timestamptz, -- when they last stopped being an approver or admin
+  search_text text generated always as (lower(translate(name || '/' || login_key || '/' || phone, ' -', ''))) stored,
   check ((kind = 'partner') = (partner_company_id is not null)),
   check (kind = 'employee' or roles <@ '{production.view,field.write}')
 );
 create index on users (department_id);
+create index on users (name, id);
 
 create table department_admins (
-  department_id uuid not null references departments,
-  user_id uuid not null references users,
+  department_id uuid not null references departments on delete cascade,
+  user_id uuid not null references users on delete cascade,
   primary key (user_id, department_id)
 );
 
 create table passwords (
   user_id uuid primary key references users on delete cascade,
   hash text not null
+);
+
+-- A code is the nonce signed with a secret, so that an unused first code can be listed again.
+create table one_time_codes (
+  user_id uuid primary key references users on delete cascade,
+  nonce uuid not null default gen_random_uuid(),
+  is_first boolean not null, -- for an imported account, and not a reset
+  expires_at timestamptz not null
 );
 
 create table sessions (
@@ -59,13 +70,16 @@ create table sign_in_failures (
 create table signup_requests (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
-  department_id uuid not null references departments,
+  department_id uuid not null references departments on delete cascade,
   reason text not null,
   status text not null default 'pending' check (status in ('pending', 'approved', 'rejected')),
+  rejection_reason text,
   reviewer_id uuid references users,
   reviewed_at timestamptz,
   created_at timestamptz not null default request_time()
 );
+create index on signup_requests (user_id);
+create index on signup_requests (status, created_at, id);
 
 create table audit_log (
   id bigint generated always as identity primary key,
@@ -95,6 +109,7 @@ alter table partner_companies enable row level security;
 alter table users enable row level security;
 alter table department_admins enable row level security;
 alter table passwords enable row level security;
+alter table one_time_codes enable row level security;
 alter table sessions enable row level security;
 alter table sign_in_failures enable row level security;
 alter table signup_requests enable row level security;

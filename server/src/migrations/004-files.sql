@@ -16,6 +16,7 @@ grant select, insert on files to portal_app;
 create policy upload on files for insert with check (uploaded_by = (select my_id()));
 -- Each area adds a policy that opens the files of the items that a person may read.
 create policy own_unattached on files for select using (item_id is null and uploaded_by = (select my_id()));
+create policy staff_lists on files for select using (item_type = 'staff_list' and (select has_role('company.admin')));
 
 create table idempotency_keys (
   user_id uuid not null references users on delete cascade,

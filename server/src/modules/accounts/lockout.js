@@ -1,7 +1,17 @@
+import { sql } from 'kysely';
 import { Refusal } from '#platform/refusals.js';
 
 const MOST_FAILURES = 5;
 const LOCK_MS = 15 * 60_000;
+
+/** For a query that reads `users` without row-level security: when their lock ends, or null. */
+export const lockedUntil = sql`(
+  select last_failed_at + ${sql.lit(`${LOCK_MS} ms`)}::interval from sign_in_failures
+  where login_key = users.login_key and failures >= ${sql.lit(MOST_FAILURES)}
+    and last_failed_at + ${sql.lit(`${LOCK_MS} ms`)}::interval > request_time())`;
+
+export const clearFailures = (ctx, loginKey) =>
+  ctx.elevated(() => ctx.db.deleteFrom('signInFailures').where('loginKey', '=', loginKey).execute());
 
 /**
  * Counts one attempt and returns the refusal if the ID is locked. Attempts queue on the ID's row, so of
@@ -27,8 +37,16 @@ export async function countAttempt(ctx, loginKey, wasRight) {
     );
   }
 
-  const write = wasRight
-    ? ctx.db.deleteFrom('signInFailures')
-    : ctx.db.updateTable('signInFailures').set({ failures: recent + 1, lastFailedAt: ctx.now });
-  await write.where('loginKey', '=', loginKey).execute();
+  if (wasRight) await clearFailures(ctx, loginKey);
+  else {
+    const failure = { failures: recent + 1, lastFailedAt: ctx.now };
+    await ctx.db.updateTable('signInFailures').set(failure).where('loginKey', '=', loginKey).execute();
+  }
+}
+
+/** `work` returns `{refusal}` or `{answer}`. A refusal is thrown after the commit, so that the attempt counts. */
+export async function attempt(api, work) {
+  const { refusal, answer } = await api.asSystem(work);
+  if (refusal) throw refusal;
+  return answer;
 }

@@ -1,63 +1,63 @@
 import { z } from 'zod';
-import { pageOf } from '#platform/database/paging.js';
-import { departmentInput, partnerCompanyInput } from '#rules/accounts/schemas.js';
-import { id, pageQuery, pageSchema } from '#rules/common/fields.js';
+import { departmentChanges, departmentInput, partnerCompanyInput } from '#rules/accounts/schemas.js';
+import { id, idParams, pageQuery, pageSchema } from '#rules/common/fields.js';
+import { COMPANY_ADMINS, describe, SIGNED_IN } from './describe.js';
+import {
+  addUnit,
+  changeUnit,
+  DEPARTMENTS,
+  listUnits,
+  PARTNER_COMPANIES,
+  removeUnit,
+} from './organisation.js';
 
-const tags = ['accounts'];
-const config = { roles: ['company.admin'] };
 const named = z.object({ id, name: z.string() });
 
-async function addDepartment(ctx, { name, adminUserIds }) {
-  const department = await ctx.db
-    .insertInto('departments')
-    .values({ name })
-    .returningAll()
-    .executeTakeFirst();
-  for (const userId of adminUserIds) {
-    await ctx.db.insertInto('departmentAdmins').values({ departmentId: department.id, userId }).execute();
-  }
-  return { ...department, adminUserIds };
-}
+const RESOURCES = [
+  {
+    path: '/departments',
+    noun: 'department',
+    kind: DEPARTMENTS,
+    input: departmentInput,
+    changes: departmentChanges,
+    gives: named.extend({
+      adminUserIds: z.array(id),
+      adminNames: z.array(z.string()),
+      administered: z.boolean().describe('Whether the caller manages its people'),
+    }),
+  },
+  {
+    path: '/partner-companies',
+    noun: 'partner company',
+    kind: PARTNER_COMPANIES,
+    input: partnerCompanyInput,
+    changes: partnerCompanyInput,
+    gives: named,
+  },
+];
 
 export default async function organisationRoutes(api) {
-  api.post(
-    '/departments',
-    {
-      config,
-      schema: {
-        tags,
-        summary: 'Add a department',
-        body: departmentInput,
-        response: { 200: named.extend({ adminUserIds: z.array(id) }) },
-      },
-    },
-    ({ ctx, body }) => addDepartment(ctx, body),
-  );
-
-  api.post(
-    '/partner-companies',
-    {
-      config,
-      schema: { tags, summary: 'Add a partner company', body: partnerCompanyInput, response: { 200: named } },
-    },
-    ({ ctx, body }) => ctx.db.insertInto('partnerCompanies').values(body).returningAll().executeTakeFirst(),
-  );
-
-  for (const [path, table] of [
-    ['/departments', 'departments'],
-    ['/partner-companies', 'partnerCompanies'],
-  ]) {
+  for (const { path, noun, kind, input, changes, gives } of RESOURCES) {
     api.get(
       path,
-      {
-        schema: {
-          tags,
-          summary: 'List by name',
-          querystring: pageQuery,
-          response: { 200: pageSchema(named) },
-        },
-      },
-      ({ ctx, query }) => pageOf(ctx.db.selectFrom(table).select(['id', 'name']), query, ['name', 'id']),
+      describe(SIGNED_IN, `Every ${noun}, by name`, { querystring: pageQuery, gives: pageSchema(gives) }),
+      ({ ctx, query }) => listUnits(ctx, kind, query),
+    );
+
+    api.post(path, describe(COMPANY_ADMINS, `Add a ${noun}`, { body: input, gives }), ({ ctx, body }) =>
+      addUnit(ctx, kind, body),
+    );
+
+    api.patch(
+      `${path}/:id`,
+      describe(COMPANY_ADMINS, `Change a ${noun}`, { params: idParams, body: changes, gives }),
+      ({ ctx, params, body }) => changeUnit(ctx, kind, params.id, body),
+    );
+
+    api.delete(
+      `${path}/:id`,
+      describe(COMPANY_ADMINS, `Remove a ${noun} that nothing belongs to`, { params: idParams, gives }),
+      ({ ctx, params }) => removeUnit(ctx, kind, params.id),
     );
   }
 }

@@ -52,3 +52,16 @@ export async function openSessions(api) {
     },
   };
 }
+
+/** Signs a person out of every device, or of all but the session `keep`. */
+export async function endSessions(ctx, userId, { keep = null } = {}) {
+  const ended = await ctx.elevated(() =>
+    ctx.db
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', 'is distinct from', keep)
+      .returning('id')
+      .execute(),
+  );
+  for (const { id } of ended) ctx.live.endSession(id);
+}

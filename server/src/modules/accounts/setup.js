@@ -1,28 +1,23 @@
-import { randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { againstRule, forbidden } from '#platform/refusals.js';
-import { loadSecret, sameSecret } from '#platform/secrets.js';
+import { loadSecret } from '#platform/secrets.js';
 import { ROLES } from '#rules/accounts/roles.js';
 import { audit } from './audit.js';
+import { sameCode, spellCode } from './codes.js';
 import { hashPassword } from './passwords.js';
 import { insertUser, readUser } from './users.js';
-
-// No 0, O, 1 or I: the code is read from one screen and typed on another.
-const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-const randomGroup = () => Array.from({ length: 4 }, () => LETTERS[randomInt(LETTERS.length)]).join('');
 
 /** The code that sets the company up, or null once that is done. */
 export async function pendingSetupCode({ database: { db }, settings }) {
   if (await db.selectFrom('company').select('name').executeTakeFirst()) return null;
-  return (
-    settings.setupCode ?? loadSecret(db, 'setup code', () => Array.from({ length: 3 }, randomGroup).join('-'))
-  );
+  return settings.setupCode ?? loadSecret(db, 'setup code', () => spellCode(randomBytes(12)));
 }
 
-export async function setUpCompany(api, { code, companyName, timeZone, name, loginId, password }) {
+export async function setUpCompany(api, { code, companyName, timeZone, workWeek, name, loginId, password }) {
   const alreadyDone = () => againstRule('already_set_up', 'This company is already set up.');
   const expected = await pendingSetupCode(api);
   if (!expected) throw alreadyDone();
-  if (!sameSecret(code.toUpperCase(), expected.toUpperCase())) {
+  if (!sameCode(code, expected)) {
     throw forbidden('wrong_setup_code', 'This is not the code that the server printed.');
   }
   const passwordHash = await hashPassword(password);
@@ -30,7 +25,7 @@ export async function setUpCompany(api, { code, companyName, timeZone, name, log
   return api.asSystem(async (ctx) => {
     await ctx.db
       .insertInto('company')
-      .values({ name: companyName, timeZone })
+      .values({ name: companyName, timeZone, workWeek })
       .onConflict((conflict) => conflict.doNothing())
       .returning('name')
       .executeTakeFirstOrThrow(alreadyDone);

@@ -1,7 +1,7 @@
 import { forbidden, notSignedIn } from '#platform/refusals.js';
 import { loginKeyOf } from '#rules/accounts/schemas.js';
 import { audit } from './audit.js';
-import { countAttempt } from './lockout.js';
+import { attempt, countAttempt } from './lockout.js';
 import { passwordMatches } from './passwords.js';
 
 function refusalFor(account, wasRight) {
@@ -10,27 +10,38 @@ function refusalFor(account, wasRight) {
   if (account.status !== 'active') return forbidden('inactive', 'Account not active');
 }
 
-export async function signIn(api, sessions, { loginId, password, deviceName }) {
-  const loginKey = loginKeyOf(loginId);
-  const account = await api.database.db
+const selectAccount = (db) =>
+  db
     .selectFrom('users')
     .innerJoin('passwords', 'passwords.userId', 'users.id')
-    .select(['id', 'loginId', 'status', 'hash'])
-    .where('loginKey', '=', loginKey)
-    .executeTakeFirst();
-  const wasRight = await passwordMatches(account?.hash, password);
+    .select(['id', 'loginId', 'status', 'hash']);
 
-  // A refusal is returned and then thrown, so that the failed attempt is committed.
-  const { refusal, tokens } = await api.asSystem(async (ctx) => {
-    const refusal = (await countAttempt(ctx, loginKey, wasRight)) ?? refusalFor(account, wasRight);
+/**
+ * Checks a password outside any transaction, since hashing is slow. The function that it gives settles the
+ * result inside one, against the account as it then is: a reset in between must win.
+ */
+export async function checkPassword(api, loginKey, password) {
+  const read = (db) => selectAccount(db).where('loginKey', '=', loginKey);
+  const before = await read(api.database.db).executeTakeFirst();
+  const matched = await passwordMatches(before?.hash, password);
+  return async (ctx) => {
+    const account = await read(ctx.db).forUpdate('passwords').executeTakeFirst();
+    const wasRight = matched && account?.hash === before.hash;
+    return { account, wasRight, locked: await countAttempt(ctx, loginKey, wasRight) };
+  };
+}
+
+export async function signIn(api, sessions, { loginId, password, deviceName }) {
+  const settle = await checkPassword(api, loginKeyOf(loginId), password);
+  return attempt(api, async (ctx) => {
+    const { account, wasRight, locked } = await settle(ctx);
+    const refusal = locked ?? refusalFor(account, wasRight);
     if (refusal) {
       if (account) await audit(ctx, 'sign_in_refused', account.loginId, { cause: refusal.code });
       return { refusal };
     }
-    const tokens = await sessions.begin(ctx, account.id, deviceName);
+    const answer = await sessions.begin(ctx, account.id, deviceName);
     await audit(ctx, 'signed_in', account.loginId, { deviceName });
-    return { tokens };
+    return { answer };
   });
-  if (refusal) throw refusal;
-  return tokens;
 }

@@ -23,7 +23,7 @@ export function transactionRunner({ database, clock, live, jobs, log }) {
           if (!rows[0].person) throw notSignedIn('signed_out', 'Sign in again.');
           ctx.user = { ...rows[0].person, sessionId };
         },
-        reloadUser: () => ctx.become(ctx.user.id, ctx.user.sessionId),
+        reloadUser: () => ctx.elevated(() => ctx.become(ctx.user.id, ctx.user.sessionId)),
         async elevated(step) {
           const before = role;
           if (before === 'none') return step();
