@@ -13,8 +13,11 @@ Notifications.setNotificationHandler({
   }),
 });
 
-// Android reports "denied" before the first question too.
-const stateOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'askable' : 'denied');
+// Android can say "denied" before the first question, and `granted` while notifications are switched off.
+function stateOf({ status, granted, canAskAgain }) {
+  if (status === 'granted') return 'granted';
+  return canAskAgain && !granted ? 'askable' : 'denied';
+}
 
 const send = ({ id, category, title, body, link }, trigger) =>
   Notifications.scheduleNotificationAsync({

@@ -64,3 +64,13 @@ test("a pin lasts through its last day by the company's clock", async () => {
     assert.equal((await reader.get(`/notices/${id}`)).pinned, pinned);
   }
 });
+
+test('a scheduled notice goes back to a draft if its author may no longer post', async () => {
+  const author = await company.addPerson({ roles: ['notice.post'] });
+  const notice = await post(author, { publishAt: inMs(HOUR) });
+  await admin.patch(`/users/${author.id}`, { roles: [] });
+  company.clock.advance(HOUR);
+  await runJob();
+  await refused(reader.get(`/notices/${notice.id}`), 403);
+  assert.equal((await author.get(`/notices/${notice.id}`)).status, 'draft');
+});

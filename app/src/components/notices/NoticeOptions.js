@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,11 @@ import { Inline } from '../Inline';
 export function NoticeOptions({ form, published }) {
   const { t } = useTranslation();
   const [pinned, later] = useWatch({ control: form.control, name: ['pinned', 'later'] });
+  const { setValue } = form;
+  // It may have gone out while it was being edited.
+  useEffect(() => {
+    if (published && later) setValue('later', false);
+  }, [published, later, setValue]);
   const today = dayjs().format('YYYY-MM-DD');
   const toggle = (name) => (
     <ToggleField

@@ -28,7 +28,6 @@ async function setUpDevice() {
     await nameCategories();
   }
   await refreshReminders();
-  await backgroundCheck.start();
 }
 
 function open(alert) {
@@ -37,6 +36,7 @@ function open(alert) {
 }
 
 function listen() {
+  quietly(backgroundCheck.start)();
   quietly(setUpDevice)();
   // The person may have changed the permission in the system's settings.
   const appState = AppState.addEventListener(

@@ -39,19 +39,27 @@ export async function publish(ctx, id) {
   tellDevices(ctx, [...recipients, notice.authorId]);
 }
 
-/** Publishes one notice whose time has come, and says whether there was one. */
+/** Deals with one notice whose time has come, and says whether there was one. */
 export async function publishNextDue(ctx) {
   const due = await ctx.db
     .selectFrom('notices')
     .select('id')
+    .select(
+      sql`(select status = 'active' and 'notice.post' = any (roles) from users where id = author_id)`.as(
+        'mayPost',
+      ),
+    )
     .where(sql`status = 'scheduled' and publish_at <= request_time()`)
     .orderBy('publishAt')
     .limit(1)
     .forUpdate()
     .skipLocked()
     .executeTakeFirst();
-  if (due) await publish(ctx, due.id);
-  return Boolean(due);
+  if (!due) return false;
+  // Nobody else can see or stop a scheduled notice, so it must not outlive its author's right to post.
+  if (due.mayPost) await publish(ctx, due.id);
+  else await ctx.db.updateTable('notices').set({ status: 'draft' }).where('id', '=', due.id).execute();
+  return true;
 }
 
 /** A pin lasts through its last day, by the company's clock. */
