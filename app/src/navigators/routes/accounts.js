@@ -1,4 +1,5 @@
-import { LayoutGrid } from 'lucide-react-native';
+import { HardDrive, LayoutGrid } from 'lucide-react-native';
+import { useWaitingSignups } from '../../hooks/accounts/useSignups';
 
 export default [
   {
@@ -8,10 +9,43 @@ export default [
     load: () => import('../../screens/accounts/SignInScreen'),
   },
   {
+    name: 'Signup',
+    path: 'request-account',
+    public: true,
+    load: () => import('../../screens/accounts/SignupScreen'),
+  },
+  {
+    name: 'SignupStatus',
+    path: 'request-status',
+    public: true,
+    load: () => import('../../screens/accounts/SignupStatusScreen'),
+  },
+  {
+    name: 'RedeemCode',
+    path: 'one-time-code',
+    public: true,
+    load: () => import('../../screens/accounts/RedeemCodeScreen'),
+  },
+  {
     name: 'More',
     path: 'more',
-    tab: { icon: LayoutGrid, label: 'accounts.more.title' },
+    tab: { icon: LayoutGrid, label: 'accounts.more.title', useBadge: useWaitingSignups },
     load: () => import('../../screens/accounts/MoreScreen'),
+  },
+  { name: 'Account', path: 'account', load: () => import('../../screens/accounts/AccountScreen') },
+  { name: 'Devices', path: 'account/devices', load: () => import('../../screens/accounts/DevicesScreen') },
+  {
+    name: 'Storage',
+    path: 'storage',
+    menu: {
+      group: 'device',
+      order: 80,
+      icon: HardDrive,
+      tone: 'success',
+      title: 'accounts.storage.title',
+      hint: 'accounts.storage.menuHint',
+    },
+    load: () => import('../../screens/accounts/StorageScreen'),
   },
   { name: 'Missing', path: 'missing', load: () => import('../../screens/MissingScreen') },
 ];

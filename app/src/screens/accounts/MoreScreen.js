@@ -7,6 +7,8 @@ import { confirm } from '../../components/dialogs';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { affiliationOf } from '../../helpers/accounts';
+import { joinParts } from '../../helpers/format';
 import { LANGUAGES } from '../../helpers/i18n';
 import { useSession, useSignOut } from '../../hooks/accounts/useSession';
 import { useOutboxSummary } from '../../hooks/useOutbox';
@@ -32,7 +34,7 @@ function SignOutRow() {
   return <Row danger icon={LogOut} title={t('accounts.signOut.title')} chevron={false} onPress={ask} />;
 }
 
-export default function MoreScreen() {
+export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const screens = useScreens();
@@ -43,12 +45,18 @@ export default function MoreScreen() {
       .map((route) => <MenuRoute key={route.name} route={route} />);
 
   return (
-    <Screen title={t('accounts.more.title')}>
+    <Screen title={t('accounts.more.title')} subtitle={user.company.name}>
       <RowGroup>
-        <Row start={<Avatar name={user.name} size={52} />} title={user.name} subtitle={user.loginId} />
+        <Row
+          start={<Avatar name={user.name} size={52} />}
+          title={user.name}
+          subtitle={joinParts(user.loginId, affiliationOf(user))}
+          onPress={() => navigation.navigate('Account')}
+        />
       </RowGroup>
       <RowGroup label={t('accounts.more.work')}>{rowsOf('work')}</RowGroup>
       <RowGroup label={t('accounts.more.admin')}>{rowsOf('admin')}</RowGroup>
+      <RowGroup label={t('accounts.company.title')}>{rowsOf('company')}</RowGroup>
       <RowGroup label={t('accounts.more.device')}>
         {rowsOf('device')}
         <PreferenceRow

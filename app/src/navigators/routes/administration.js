@@ -1,0 +1,152 @@
+import { ACCOUNT_ADMIN_ROLES as admins } from '@portal/rules/accounts/roles.js';
+import {
+  Building2,
+  FolderLock,
+  Handshake,
+  QrCode,
+  ScrollText,
+  Settings,
+  UserPlus,
+  Users,
+} from 'lucide-react-native';
+import { useWaitingSignups } from '../../hooks/accounts/useSignups';
+
+const companyAdmins = ['company.admin'];
+
+export default [
+  {
+    name: 'Signups',
+    path: 'signup-requests',
+    roles: admins,
+    menu: {
+      group: 'admin',
+      order: 10,
+      icon: UserPlus,
+      title: 'accounts.signups.title',
+      hint: 'accounts.signups.menuHint',
+      useBadge: useWaitingSignups,
+    },
+    load: () => import('../../screens/accounts/SignupsScreen'),
+  },
+  {
+    name: 'SignupReview',
+    path: 'signup-requests/:requestId',
+    roles: admins,
+    load: () => import('../../screens/accounts/SignupReviewScreen'),
+  },
+  {
+    name: 'People',
+    path: 'people',
+    roles: admins,
+    menu: {
+      group: 'admin',
+      order: 20,
+      icon: Users,
+      tone: 'info',
+      title: 'accounts.people.title',
+      hint: 'accounts.people.menuHint',
+    },
+    load: () => import('../../screens/accounts/PeopleScreen'),
+  },
+  {
+    name: 'Person',
+    path: 'people/:userId',
+    roles: admins,
+    load: () => import('../../screens/accounts/PersonScreen'),
+  },
+  {
+    name: 'EditPerson',
+    path: 'people/:userId/edit',
+    roles: admins,
+    load: () => import('../../screens/accounts/EditPersonScreen'),
+  },
+  {
+    name: 'ProjectAccess',
+    path: 'project-access',
+    roles: admins,
+    menu: {
+      group: 'admin',
+      order: 30,
+      icon: FolderLock,
+      tone: 'painted',
+      title: 'accounts.project.title',
+      hint: 'accounts.project.menuHint',
+    },
+    load: () => import('../../screens/accounts/ProjectAccessScreen'),
+  },
+  {
+    name: 'ProjectPeople',
+    path: 'project-access/:projectId',
+    roles: admins,
+    load: () => import('../../screens/accounts/ProjectPeopleScreen'),
+  },
+  {
+    name: 'ConnectPhone',
+    path: 'connect-phone',
+    roles: admins,
+    menu: {
+      group: 'admin',
+      order: 90,
+      icon: QrCode,
+      tone: 'success',
+      title: 'accounts.connect.title',
+      hint: 'accounts.connect.menuHint',
+    },
+    load: () => import('../../screens/accounts/ConnectPhoneScreen'),
+  },
+  {
+    name: 'Departments',
+    path: 'departments',
+    roles: companyAdmins,
+    menu: {
+      group: 'company',
+      order: 10,
+      icon: Building2,
+      title: 'accounts.departments.title',
+      hint: 'accounts.departments.menuHint',
+    },
+    load: () => import('../../screens/accounts/DepartmentsScreen'),
+  },
+  {
+    name: 'PartnerCompanies',
+    path: 'partner-companies',
+    roles: companyAdmins,
+    menu: {
+      group: 'company',
+      order: 20,
+      icon: Handshake,
+      tone: 'info',
+      title: 'accounts.partners.title',
+      hint: 'accounts.partners.menuHint',
+    },
+    load: () => import('../../screens/accounts/PartnerCompaniesScreen'),
+  },
+  {
+    name: 'Company',
+    path: 'company',
+    roles: companyAdmins,
+    menu: {
+      group: 'company',
+      order: 30,
+      icon: Settings,
+      tone: 'neutral',
+      title: 'accounts.company.settings',
+      hint: 'accounts.company.menuHint',
+    },
+    load: () => import('../../screens/accounts/CompanyScreen'),
+  },
+  {
+    name: 'AuditLog',
+    path: 'audit-log',
+    roles: companyAdmins,
+    menu: {
+      group: 'company',
+      order: 90,
+      icon: ScrollText,
+      tone: 'warning',
+      title: 'accounts.audit.title',
+      hint: 'accounts.audit.menuHint',
+    },
+    load: () => import('../../screens/accounts/AuditLogScreen'),
+  },
+];
