@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { makeStyles } from '../hooks/useTheme';
@@ -57,6 +57,7 @@ export function QueryList({
       keyExtractor={idOf}
       renderItem={renderFramed}
       keyboardShouldPersistTaps="handled"
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       // Left on, rows that arrive at the top would push the list's start out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={query?.loadMore}

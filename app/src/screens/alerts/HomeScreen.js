@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
+import { GettingStarted } from '../../components/accounts/GettingStarted';
 import { Figures } from '../../components/alerts/home/Figures';
 import { Hero } from '../../components/alerts/home/Hero';
 import { LatestNotices, ToConfirm } from '../../components/alerts/home/NoticeSections';
@@ -19,6 +20,7 @@ export default function HomeScreen() {
         {(home) => (
           <>
             <Figures home={home} />
+            <GettingStarted />
             <ToConfirm home={home} />
             <LatestNotices home={home} />
           </>
