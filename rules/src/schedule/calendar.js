@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { dateOrInstant, reminderMinutes } from './events.js';
+
+/** One thing on the joined calendar, whatever its source. `link` is its path in the app. */
+export const calendarItemSchema = z.object({
+  key: z.string(),
+  layer: z.string(),
+  title: z.string(),
+  start: dateOrInstant,
+  end: dateOrInstant,
+  allDay: z.boolean(),
+  link: z.string(),
+  reminderMinutes,
+  details: z.record(z.string(), z.unknown()).describe('What its layer shows beside the title'),
+});
+
+export const eventLink = ({ id, occurrence }) => `/events/${id}${occurrence ? `/${occurrence}` : ''}`;
