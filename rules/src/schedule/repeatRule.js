@@ -38,7 +38,11 @@ const PARTS = {
 /** The parts of an iCalendar RRULE, as text by name. Throws a RuleFault for a rule that cannot be kept. */
 export function readRule(rrule) {
   const parts = {};
-  for (const part of rrule.toUpperCase().replace(/^RRULE:|\s/g, '').split(';').filter(Boolean)) {
+  for (const part of rrule
+    .toUpperCase()
+    .replace(/^RRULE:|\s/g, '')
+    .split(';')
+    .filter(Boolean)) {
     const [name, value = ''] = part.split('=');
     const isTimePart = /^BY(HOUR|MINUTE|SECOND)$/.test(name);
     if (/^FREQ=(SECOND|MINUTE|HOUR)LY$/.test(part) || (isTimePart && value.includes(','))) {

@@ -1,7 +1,18 @@
 // Every change to a to-do stamps the field that it touched. Two copies merge by taking the later stamp of each
 // field, so they may meet in any order, any number of times.
 
-const FIELDS = ['title', 'notes', 'due', 'time', 'done', 'starred', 'reminderMinutes', 'repeat', 'link', 'deleted'];
+const FIELDS = [
+  'title',
+  'notes',
+  'due',
+  'time',
+  'done',
+  'starred',
+  'reminderMinutes',
+  'repeat',
+  'link',
+  'deleted',
+];
 const STEP_FIELDS = ['text', 'done'];
 
 const stepKey = (step, field) => `${step.id}.${field}`;
@@ -13,7 +24,9 @@ function changedStepKeys(before, after) {
   const removed = before.filter((step) => !sameStepIn(after, step)).map((step) => stepKey(step, 'listed'));
   const changed = after.flatMap((step) => {
     const old = sameStepIn(before, step);
-    const fields = old ? STEP_FIELDS.filter((field) => old[field] !== step[field]) : ['listed', ...STEP_FIELDS];
+    const fields = old
+      ? STEP_FIELDS.filter((field) => old[field] !== step[field])
+      : ['listed', ...STEP_FIELDS];
     return fields.map((field) => stepKey(step, field));
   });
   return [...removed, ...changed];
@@ -21,7 +34,9 @@ function changedStepKeys(before, after) {
 
 /** `todo` with `changes`. A stamp always passes the one that it replaces, so a slow clock loses no edit. */
 export function changeTodo(todo, changes, now) {
-  const fields = FIELDS.filter((field) => changes[field] !== undefined && !isSameValue(changes[field], todo[field]));
+  const fields = FIELDS.filter(
+    (field) => changes[field] !== undefined && !isSameValue(changes[field], todo[field]),
+  );
   const checklist = changes.checklist ?? todo.checklist;
   const changed = { ...todo, checklist, stamps: { ...todo.stamps } };
   for (const field of fields) changed[field] = changes[field];

@@ -39,14 +39,24 @@ function bringNext(todo, known, { now, today }) {
   if (known && !known.deleted) return [];
   const { title, notes, time, starred, reminderMinutes, link } = todo;
   const checklist = todo.checklist.map((step) => ({ ...step, done: false }));
-  const fields = { title, notes, time, starred, reminderMinutes, link, checklist, ...nextRepeat(todo, today) };
+  const fields = {
+    title,
+    notes,
+    time,
+    starred,
+    reminderMinutes,
+    link,
+    checklist,
+    ...nextRepeat(todo, today),
+  };
   // A new one has no stamps, so it yields to whatever another device has already done with it.
   if (!known) return [newTodo(nextTodoId(todo.id), fields, now)];
   return [changeTodo(known, { ...fields, done: false, deleted: false }, now)];
 }
 
 function takeBackNext(known, now) {
-  const wasWorkedOn = known && Object.values(known.stamps).some((stamp) => stamp > (known.stamps.deleted ?? 0));
+  const wasWorkedOn =
+    known && Object.values(known.stamps).some((stamp) => stamp > (known.stamps.deleted ?? 0));
   return known && !known.deleted && !wasWorkedOn ? [changeTodo(known, { deleted: true }, now)] : [];
 }
 

@@ -22,7 +22,15 @@ const todoFields = {
   repeat: z
     .object({ unit: z.enum(REPEAT_UNITS), every: z.int().min(1).max(365), from: calendarDate.optional() })
     .nullable(),
-  link: z.object({ path: z.string().max(300).regex(/^\/[\w/-]+$/), label: requiredText(300) }).nullable(),
+  link: z
+    .object({
+      path: z
+        .string()
+        .max(300)
+        .regex(/^\/[\w/-]+$/),
+      label: requiredText(300),
+    })
+    .nullable(),
   checklist: z.array(step).max(MOST_STEPS),
 };
 
@@ -38,7 +46,13 @@ export const todoStateSchema = z.object({
   doneAt: instant.nullable(),
   deleted: z.boolean(),
   createdAt: instant,
-  stamps: z.record(z.string().max(60), z.int().min(0).max(2 ** 50)),
+  stamps: z.record(
+    z.string().max(60),
+    z
+      .int()
+      .min(0)
+      .max(2 ** 50),
+  ),
 });
 
 export const todoSchema = todoStateSchema

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { plainDate } from '#rules/common/fields.js';
 import { noticesForHome } from '../notices/home.js';
+import { scheduleForHome } from '../schedule/home.js';
 import { companyToday } from './companyToday.js';
 import { countUnreadAlerts } from './inbox.js';
 
@@ -17,7 +18,7 @@ const frame = {
 };
 
 // Each area gives `{fields, read(ctx, {today})}`.
-const PARTS = [frame, noticesForHome];
+const PARTS = [frame, noticesForHome, scheduleForHome];
 
 // Figures that the API promises, for areas that have no part above.
 const NONE = { pendingApprovals: 0, streak: 0 };

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { idParams, pageSchema, requiredText } from '#rules/common/fields.js';
 import * as schemas from '#rules/schedule/events.js';
-import { listOccurrences, readEvent, searchEvents } from './events/readEvents.js';
-import { checkZone } from './events/settleEvent.js';
+import { checkedRange, listOccurrences, readEvent, searchEvents } from './events/readEvents.js';
 import { addEvent, cancelEvent, editEvent } from './events/writeEvents.js';
 
 const tags = ['schedule'];
@@ -21,7 +20,7 @@ export default async function eventRoutes(api) {
         response: occurrences,
       },
     },
-    ({ ctx, query }) => listOccurrences(ctx, { ...query, timeZone: query.timeZone && checkZone(query.timeZone) }),
+    ({ ctx, query }) => listOccurrences(ctx, checkedRange(query)),
   );
 
   api.get(
@@ -64,7 +63,8 @@ export default async function eventRoutes(api) {
       schema: {
         tags,
         summary: 'Change one occurrence, it and the following, or all',
-        description: 'With an `occurrence`, `start` and `end` are its new times, and the others in scope follow.',
+        description:
+          'With an `occurrence`, `start` and `end` are its new times, and the others in scope follow.',
         params: idParams,
         body: schemas.eventChangesSchema,
         response: oneEvent,

@@ -1,7 +1,20 @@
 import { z } from 'zod';
 import { flag, id, idParams, pageQuery, pageSchema } from '#rules/common/fields.js';
-import { MOST_MERGED, newTodoSchema, todoChangesSchema, todoSchema, todoStateSchema } from '#rules/schedule/todos.js';
-import { addTodo, changeStoredTodo, listTodos, mergeStoredTodos, readTodo, todosForDevice } from './todos/todos.js';
+import {
+  MOST_MERGED,
+  newTodoSchema,
+  todoChangesSchema,
+  todoSchema,
+  todoStateSchema,
+} from '#rules/schedule/todos.js';
+import {
+  addTodo,
+  changeStoredTodo,
+  listTodos,
+  mergeStoredTodos,
+  readTodo,
+  todosForDevice,
+} from './todos/todos.js';
 
 const tags = ['schedule'];
 const params = idParams;
@@ -22,8 +35,10 @@ export default async function todoRoutes(api) {
     ({ ctx, query }) => listTodos(ctx, query),
   );
 
-  api.post('/todos', { schema: { tags, summary: 'Add a to-do', body: newTodoSchema, response } }, ({ ctx, body }) =>
-    addTodo(ctx, body),
+  api.post(
+    '/todos',
+    { schema: { tags, summary: 'Add a to-do', body: newTodoSchema, response } },
+    ({ ctx, body }) => addTodo(ctx, body),
   );
 
   api.get('/todos/:id', { schema: { tags, summary: 'Read a to-do', params, response } }, (request) =>
@@ -32,7 +47,15 @@ export default async function todoRoutes(api) {
 
   api.patch(
     '/todos/:id',
-    { schema: { tags, summary: 'Change the given fields of a to-do', params, body: todoChangesSchema, response } },
+    {
+      schema: {
+        tags,
+        summary: 'Change the given fields of a to-do',
+        params,
+        body: todoChangesSchema,
+        response,
+      },
+    },
     async ({ ctx, params: todo, body }) => {
       await changeStoredTodo(ctx, todo.id, body);
       return readTodo(ctx, todo.id);

@@ -2,7 +2,8 @@ import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 import { DAY_MS } from '#rules/schedule/days.js';
 
-const offsetAt = (ms, zone) => Temporal.Instant.fromEpochMilliseconds(ms).toZonedDateTimeISO(zone).offsetNanoseconds / 1e6;
+const offsetAt = (ms, zone) =>
+  Temporal.Instant.fromEpochMilliseconds(ms).toZonedDateTimeISO(zone).offsetNanoseconds / 1e6;
 
 const dayOffsets = new LRUCache({ max: 50_000 });
 
@@ -38,7 +39,9 @@ export const dateIn = (instant, zone) => clockAt(instant, zone).slice(0, 10);
 export function instantAt(clock, zone) {
   const asUtc = Date.parse(`${clock}Z`);
   const offset = steadyOffset(asUtc, zone);
-  return offset === false ? Temporal.PlainDateTime.from(clock).toZonedDateTime(zone).epochMilliseconds : asUtc - offset;
+  return offset === false
+    ? Temporal.PlainDateTime.from(clock).toZonedDateTime(zone).epochMilliseconds
+    : asUtc - offset;
 }
 
 export const midnightAt = (date, zone) => instantAt(`${date}T00:00:00`, zone);

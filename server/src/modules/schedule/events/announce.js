@@ -4,8 +4,6 @@ import { sendAlert } from '../../alerts/sendAlert.js';
 import { todayFor } from '../zones.js';
 import { nearestOccurrence } from './occurrences.js';
 
-export const refreshCalendars = (ctx, userIds) => ctx.live.toUsers([...new Set(userIds)], { topic: 'events' });
-
 /** What an alert about a whole series speaks of: its next occurrence. */
 export const upcoming = (ctx, event) => nearestOccurrence(event, todayFor(ctx), ctx.user.timeZone);
 
@@ -18,7 +16,7 @@ const isOver = (ctx, { allDay, end }) => end < (allDay ? todayFor(ctx) : ctx.now
 export async function announce(ctx, { before, after, editorIds, notify }) {
   const had = new Set(before ? await peopleIn(ctx, before) : []);
   const has = new Set(after ? await peopleIn(ctx, after) : []);
-  refreshCalendars(ctx, [...had, ...has, ...editorIds]);
+  ctx.live.toUsers([...new Set([...had, ...has, ...editorIds])], { topic: 'events' });
   if (!notify || [before, after].every((shown) => !shown || isOver(ctx, shown))) return;
 
   async function alert(kind, people, shown, link) {
@@ -30,8 +28,23 @@ export async function announce(ctx, { before, after, editorIds, notify }) {
 
   if (after) {
     const people = [...has];
-    await alert('eventAdded', people.filter((id) => !had.has(id)), after, eventLink(after));
-    await alert('eventChanged', people.filter((id) => had.has(id)), after, eventLink(after));
+    await alert(
+      'event.added',
+      people.filter((id) => !had.has(id)),
+      after,
+      eventLink(after),
+    );
+    await alert(
+      'event.changed',
+      people.filter((id) => had.has(id)),
+      after,
+      eventLink(after),
+    );
   }
-  await alert('eventCancelled', [...had].filter((id) => !has.has(id)), before, '/schedule');
+  await alert(
+    'event.cancelled',
+    [...had].filter((id) => !has.has(id)),
+    before,
+    '/schedule',
+  );
 }

@@ -11,8 +11,10 @@ import { settleEvent, settleTimes } from './settleEvent.js';
 const TIME_FIELDS = ['allDay', 'start', 'end'];
 export const OWN_FIELDS = ['title', 'place', 'notes', 'dayOff', 'reminderMinutes'];
 
-const without = (object, fields) => Object.fromEntries(Object.entries(object).filter(([key]) => !fields.includes(key)));
-const exceptionsWhere = (event, keep) => Object.fromEntries(Object.entries(event.exceptions).filter(([key]) => keep(key)));
+const without = (object, fields) =>
+  Object.fromEntries(Object.entries(object).filter(([key]) => !fields.includes(key)));
+const exceptionsWhere = (event, keep) =>
+  Object.fromEntries(Object.entries(event.exceptions).filter(([key]) => keep(key)));
 
 /** The times of `shown` after the change. A new start alone keeps the length. */
 export function changedTimes(shown, changes) {
@@ -48,22 +50,32 @@ export function splitSeries(event, key) {
 
   const exceptions = exceptionsWhere(event, (other) => other >= date);
   // An added date is not the rule's, so the rule goes on from its own next date.
-  const next = parts && patternDates(parts, first, date, earlierOf(addDays(date, 1500), event.lastRepeat ?? '9998'))[0];
-  if (!next) return { head, tail: settleEvent({ ...event, ...timesOn(event, date), rrule: null, exceptions }) };
-  const passed = () => datesFromStart(event, (dates) => dates.at(-1) >= next).filter((other) => other < next).length;
+  const next =
+    parts && patternDates(parts, first, date, earlierOf(addDays(date, 1500), event.lastRepeat ?? '9998'))[0];
+  if (!next)
+    return { head, tail: settleEvent({ ...event, ...timesOn(event, date), rrule: null, exceptions }) };
+  const passed = () =>
+    datesFromStart(event, (dates) => dates.at(-1) >= next).filter((other) => other < next).length;
   const rrule = writeRule({ ...parts, COUNT: parts.COUNT && parts.COUNT - passed() });
   return { head, tail: settleEvent({ ...event, ...timesOn(event, next), rrule, exceptions }) };
 }
 
 const samePattern = (a, b) => {
-  const [one, other] = [a, b].map((rrule) => writeRule({ ...readRule(rrule), COUNT: undefined, UNTIL: undefined }));
+  const [one, other] = [a, b].map((rrule) =>
+    writeRule({ ...readRule(rrule), COUNT: undefined, UNTIL: undefined }),
+  );
   return one === other;
 };
 
 /** Where a series stands under a rule that the person chose: from the rule's first date. */
 function underNewRule(event, rrule, moved) {
   if (event.rrule && moved.rrule && samePattern(rrule, moved.rrule)) return { ...moved, rrule };
-  const [first = moved.first] = patternDates(readRule(rrule), moved.first, moved.first, addDays(moved.first, 366));
+  const [first = moved.first] = patternDates(
+    readRule(rrule),
+    moved.first,
+    moved.first,
+    addDays(moved.first, 366),
+  );
   return { rrule, first, follow: (date) => date };
 }
 
@@ -79,13 +91,21 @@ export function editAll(event, shown, changes) {
   const moved = moveSeries(event, from, addDays(from, days));
   const { rrule, first, follow } = changes.rrule ? underNewRule(event, changes.rrule, moved) : moved;
   const model = changes.start ? times : event;
-  const series = settleEvent({ ...edited, allDay: model.allDay, ...timesOn(model, first), rrule, exceptions: {} });
+  const series = settleEvent({
+    ...edited,
+    allDay: model.allDay,
+    ...timesOn(model, first),
+    rrule,
+    exceptions: {},
+  });
 
   const exceptions = {};
   for (const [key, old] of Object.entries(event.exceptions)) {
     // The others keep what was changed for them alone; the open one takes this edit.
     const isOpen = key === shown.occurrence;
-    const own = isOpen ? { ...without(old, Object.keys(changes)), ...(old.start && { allDay, start, end }) } : old;
+    const own = isOpen
+      ? { ...without(old, Object.keys(changes)), ...(old.start && { allDay, start, end }) }
+      : old;
     if (!isRuleDate(event, key)) {
       exceptions[key] ??= own;
     } else if (isRuleDate(series, follow(key)) && Object.keys(own).length > 0) {

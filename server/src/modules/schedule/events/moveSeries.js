@@ -54,7 +54,8 @@ export function moveSeries(event, from, to) {
   const first = drifts ? nearest(guess, { ...parts, INTERVAL: 1 }, addDays(guess, -DRIFT_DAYS)) : guess;
 
   const keepsDays = parts === old && (isByMonth || old.BYDAY) && !(old.INTERVAL > 1);
-  if (keepsDays) return { rrule: event.rrule, first: from === oldFirst ? to : oldFirst, follow: (date) => date };
+  if (keepsDays)
+    return { rrule: event.rrule, first: from === oldFirst ? to : oldFirst, follow: (date) => date };
 
   const follow = (date) => (isByMonth ? nearest(shifted(date), parts, first) : shifted(date));
   if (!parts.UNTIL || !event.lastRepeat) return { rrule: writeRule(parts), first, follow };

@@ -18,7 +18,18 @@ function occurrenceOf(event, key) {
   const { audience, departmentId, projectId, partnerCompanyId } = event;
   const exception = key && event.exceptions[key];
   return {
-    ...{ id, occurrence: key, title, start, end, allDay, audience, departmentId, projectId, partnerCompanyId },
+    ...{
+      id,
+      occurrence: key,
+      title,
+      start,
+      end,
+      allDay,
+      audience,
+      departmentId,
+      projectId,
+      partnerCompanyId,
+    },
     ...{ place, notes, timeZone, rrule, dayOff, reminderMinutes },
     ...(key && !exception?.start && timesOn(event, key)),
     ...exception,
@@ -34,7 +45,9 @@ export function findOccurrence(event, key) {
 
 /** The occurrences that touch the days `from` to `to` of `timeZone`, in no order. */
 export function occurrencesIn(events, { from, to, timeZone }) {
-  const [opens, closes] = [from, addDays(to, 1)].map((date) => new Date(midnightAt(date, timeZone)).toISOString());
+  const [opens, closes] = [from, addDays(to, 1)].map((date) =>
+    new Date(midnightAt(date, timeZone)).toISOString(),
+  );
   const touches = ({ allDay, start, end }) =>
     allDay ? start <= to && end >= from : start < closes && (end > opens || start >= opens);
 
@@ -42,8 +55,14 @@ export function occurrencesIn(events, { from, to, timeZone }) {
     if (!isSeries(event)) return touches(event) ? [occurrenceOf(event, null)] : [];
     // Two zones can be more than a day apart.
     const slack = event.allDay || event.timeZone === timeZone ? 0 : 2;
-    const dates = ruleDates(event, addDays(from, -slack - Math.ceil(lengthMs(event) / DAY_MS)), addDays(to, slack));
-    const inPlace = dates.filter((date) => !event.exceptions[date]?.cancelled && !event.exceptions[date]?.start);
+    const dates = ruleDates(
+      event,
+      addDays(from, -slack - Math.ceil(lengthMs(event) / DAY_MS)),
+      addDays(to, slack),
+    );
+    const inPlace = dates.filter(
+      (date) => !event.exceptions[date]?.cancelled && !event.exceptions[date]?.start,
+    );
     const moved = Object.keys(event.exceptions).filter((key) => event.exceptions[key].start);
     return [...inPlace, ...moved].map((key) => occurrenceOf(event, key)).filter(touches);
   });

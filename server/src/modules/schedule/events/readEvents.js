@@ -3,6 +3,7 @@ import { unavailable } from '#platform/refusals.js';
 import { addDays, datesFrom, earlierOf, laterOf } from '#rules/schedule/days.js';
 import { clockAt, dateIn, todayFor } from '../zones.js';
 import { findOccurrence, inOrder, nearestOccurrence, occurrencesIn, orderKey } from './occurrences.js';
+import { checkZone } from './settleEvent.js';
 
 export const EVENT_COLUMNS = [
   ...['id', 'title', 'place', 'notes', 'allDay', 'start', 'end', 'timeZone', 'dayOff', 'reminderMinutes'],
@@ -22,6 +23,8 @@ const eventsAround = (ctx, { from, to }) =>
         or last_day - first_day > 7 and last_day >= ${from} and first_day <= ${to})`,
     );
 
+export const checkedRange = (query) => ({ ...query, timeZone: query.timeZone && checkZone(query.timeZone) });
+
 /** One page of the occurrences in a range. A long range is read in windows, and only as far as the page goes. */
 export async function listOccurrences(ctx, { from, to, timeZone = ctx.user.timeZone, limit = 1000, cursor }) {
   const after = cursor ? Buffer.from(cursor, 'base64url').toString() : '';
@@ -38,10 +41,6 @@ export async function listOccurrences(ctx, { from, to, timeZone = ctx.user.timeZ
   const items = found.slice(0, limit);
   const last = found.length > limit && orderKey(items.at(-1), timeZone);
   return { items, nextCursor: last ? Buffer.from(last).toString('base64url') : null };
-}
-
-export async function eventsOn(ctx, date = todayFor(ctx), timeZone = ctx.user.timeZone) {
-  return (await listOccurrences(ctx, { from: date, to: date, timeZone })).items;
 }
 
 /** The caller's days off in a range, as sorted dates. Those that they only wrote for others do not count. */
@@ -77,7 +76,14 @@ export async function readEvent(ctx, id, key) {
   if (!shown) throw unavailable();
   const local = (value) => (shown.allDay ? value : clockAt(value, shown.timeZone));
   const { lastRepeat, audienceName, importName } = event;
-  return { ...shown, localStart: local(shown.start), localEnd: local(shown.end), lastRepeat, audienceName, importName };
+  return {
+    ...shown,
+    localStart: local(shown.start),
+    localEnd: local(shown.end),
+    lastRepeat,
+    audienceName,
+    importName,
+  };
 }
 
 /** Events with every word of `q`, each at its next occurrence. The ones nearest to today are kept. */
@@ -101,4 +107,3 @@ export async function searchEvents(ctx, q) {
   });
   return inOrder(found, timeZone);
 }
-

@@ -1,6 +1,14 @@
 import { LRUCache } from 'lru-cache';
 import { RRuleTemporal } from 'rrule-temporal';
-import { addDays, addMonths, dateAt, earlierOf, firstOfMonth, laterOf, lastOfMonth } from '#rules/schedule/days.js';
+import {
+  addDays,
+  addMonths,
+  dateAt,
+  earlierOf,
+  firstOfMonth,
+  laterOf,
+  lastOfMonth,
+} from '#rules/schedule/days.js';
 import { asUntil, readRule, RuleFault, untilDate, writeRule } from '#rules/schedule/repeatRule.js';
 import { clockAt, dateIn } from '../zones.js';
 
@@ -38,7 +46,9 @@ export function ruleDates(event, from, to) {
   const earliest = laterOf(from, addDays(first, 1));
   const latest = earlierOf(to, event.lastRepeat ?? LAST_DAY);
   for (let month = firstOfMonth(earliest); month <= latest; month = addMonths(month, 1)) {
-    dates.push(...datesInMonth(event.rrule, first, month).filter((date) => date >= earliest && date <= latest));
+    dates.push(
+      ...datesInMonth(event.rrule, first, month).filter((date) => date >= earliest && date <= latest),
+    );
   }
   return dates;
 }
@@ -76,7 +86,11 @@ export function lastRepeatOf(event) {
   // Whatever the library refuses is refused now, not when someone opens their calendar.
   patternDates(pattern, first, first, addMonths(first, 12));
   const until = UNTIL ? lastDateUntil(UNTIL, event) : LAST_DAY;
-  const counted = COUNT ? datesFromStart(event, (dates) => dates.length >= COUNT).slice(0, COUNT).at(-1) : LAST_DAY;
+  const counted = COUNT
+    ? datesFromStart(event, (dates) => dates.length >= COUNT)
+        .slice(0, COUNT)
+        .at(-1)
+    : LAST_DAY;
   const last = earlierOf(until, counted);
   return last === LAST_DAY ? null : last;
 }

@@ -18,7 +18,8 @@ export const BLANK_EVENT = {
 };
 
 export function checkZone(timeZone) {
-  if (!isZone(timeZone)) throw invalidField('timeZone', 'unknown_zone', 'Name a time zone, such as Asia/Seoul.');
+  if (!isZone(timeZone))
+    throw invalidField('timeZone', 'unknown_zone', 'Name a time zone, such as Asia/Seoul.');
   return timeZone;
 }
 
@@ -27,7 +28,9 @@ export function settleTimes({ allDay, dayOff, timeZone, ...given }) {
   const [start, end] = ['start', 'end'].map((field) => {
     const value = given[field];
     if (allDay !== (value.length === 10)) {
-      const message = allDay ? 'An all-day event takes dates, YYYY-MM-DD.' : 'A timed event takes a date and a time.';
+      const message = allDay
+        ? 'An all-day event takes dates, YYYY-MM-DD.'
+        : 'A timed event takes a date and a time.';
       throw invalidField(field, 'wrong_kind_of_time', message);
     }
     if (allDay) return value;
@@ -50,14 +53,22 @@ export function refusingBadRules(work) {
 function settleRule(event) {
   if (!event.rrule) return { rrule: null, lastRepeat: null };
   if (lengthMs(event) > LONGEST_REPEATING_DAYS * DAY_MS) {
-    throw invalidField('end', 'too_long_to_repeat', `A repeating event lasts at most ${LONGEST_REPEATING_DAYS} days.`);
+    throw invalidField(
+      'end',
+      'too_long_to_repeat',
+      `A repeating event lasts at most ${LONGEST_REPEATING_DAYS} days.`,
+    );
   }
-  return refusingBadRules(() => ({ rrule: writeRule(readRule(event.rrule)), lastRepeat: lastRepeatOf(event) }));
+  return refusingBadRules(() => ({
+    rrule: writeRule(readRule(event.rrule)),
+    lastRepeat: lastRepeatOf(event),
+  }));
 }
 
 function spanOf(event) {
   const moved = Object.values(event.exceptions).filter(({ start }) => start);
-  const last = event.lastRepeat && event.lastRepeat > firstDateOf(event) ? timesOn(event, event.lastRepeat) : event;
+  const last =
+    event.lastRepeat && event.lastRepeat > firstDateOf(event) ? timesOn(event, event.lastRepeat) : event;
   const days = [event, last, ...moved].flatMap(({ start, end }) => [start.slice(0, 10), end.slice(0, 10)]);
   const isEndless = event.rrule && !event.lastRepeat;
   return {

@@ -21,7 +21,7 @@ export function audienceOf(ctx, fields) {
 
 const editorsOf = (ctx, event) => [...new Set([...(event.editorIds ?? []), ctx.user.id])];
 
-function rowOf(ctx, event) {
+export function rowOf(ctx, event) {
   if (event.lastRepeat && event.lastRepeat < firstDateOf(event) && !event.importUid) {
     throw invalidField('rrule', 'repeat_ends_early', 'The repeats end before the event starts.');
   }
@@ -34,12 +34,19 @@ function rowOf(ctx, event) {
 }
 
 const insert = (ctx, event) => ctx.db.insertInto('events').values(rowOf(ctx, event)).execute();
-const update = (ctx, event) => ctx.db.updateTable('events').set(rowOf(ctx, event)).where('id', '=', event.id).execute();
+const update = (ctx, event) =>
+  ctx.db.updateTable('events').set(rowOf(ctx, event)).where('id', '=', event.id).execute();
 const remove = (ctx, event) => ctx.db.deleteFrom('events').where('id', '=', event.id).execute();
 
 export async function addEvent(ctx, { notify, ...fields }) {
   const timeZone = fields.timeZone ? checkZone(fields.timeZone) : ctx.user.timeZone;
-  const event = settleEvent({ ...BLANK_EVENT, ...fields, ...audienceOf(ctx, fields), timeZone, id: randomUUID() });
+  const event = settleEvent({
+    ...BLANK_EVENT,
+    ...fields,
+    ...audienceOf(ctx, fields),
+    timeZone,
+    id: randomUUID(),
+  });
   await insert(ctx, event);
   await announce(ctx, { after: upcoming(ctx, event), editorIds: [ctx.user.id], notify });
   return readEvent(ctx, event.id, firstDateOf(event));
@@ -49,7 +56,8 @@ export async function addEvent(ctx, { notify, ...fields }) {
 async function openForEdit(ctx, id, { scope, occurrence }) {
   const event = await storedEvent(ctx, id).forUpdate().executeTakeFirstOrThrow(unavailable);
   if (!isSeries(event)) return { event, shown: findOccurrence(event), scope: 'all' };
-  if (!occurrence && scope && scope !== 'all') throw invalidField('occurrence', 'required', 'Name the occurrence.');
+  if (!occurrence && scope && scope !== 'all')
+    throw invalidField('occurrence', 'required', 'Name the occurrence.');
   const shown = occurrence
     ? findOccurrence(event, occurrence)
     : findOccurrence({ ...event, exceptions: { added: {} } }, firstDateOf(event));
@@ -62,8 +70,14 @@ function realChanges(ctx, shown, fields) {
   const wanted = { ...fields };
   if (wanted.timeZone) checkZone(wanted.timeZone);
   if ('rrule' in wanted) wanted.rrule = wanted.rrule ? writeRule(readRule(wanted.rrule)) : null;
-  const audience = { ...shown, ...(wanted.audience && wanted.audience !== shown.audience && NO_NARROWING), ...wanted };
-  const isNewAudience = ['audience', ...Object.keys(NO_NARROWING)].some((key) => audience[key] !== shown[key]);
+  const audience = {
+    ...shown,
+    ...(wanted.audience && wanted.audience !== shown.audience && NO_NARROWING),
+    ...wanted,
+  };
+  const isNewAudience = ['audience', ...Object.keys(NO_NARROWING)].some(
+    (key) => audience[key] !== shown[key],
+  );
   if (isNewAudience) Object.assign(wanted, audienceOf(ctx, audience));
 
   const times = changedTimes(shown, wanted);
@@ -81,7 +95,9 @@ function applyEdit({ event, shown, scope }, changes) {
 /** The occurrence that `shown` became. */
 function successorOf(edited, shown, changes) {
   const date = firstDateOf({ ...shown, ...changes });
-  const moved = Object.keys(edited.exceptions).find((key) => edited.exceptions[key].start === (changes.start ?? shown.start));
+  const moved = Object.keys(edited.exceptions).find(
+    (key) => edited.exceptions[key].start === (changes.start ?? shown.start),
+  );
   return findOccurrence(edited, moved ?? date);
 }
 
@@ -96,7 +112,8 @@ export async function editEvent(ctx, id, { scope, occurrence, notify, ...fields 
   if (head) await insert(ctx, edited);
 
   const successor = successorOf(edited, shown, changes);
-  const [before, after] = opened.scope === 'this' ? [shown, successor] : [upcoming(ctx, event), upcoming(ctx, edited)];
+  const [before, after] =
+    opened.scope === 'this' ? [shown, successor] : [upcoming(ctx, event), upcoming(ctx, edited)];
   await announce(ctx, { before, after, editorIds: editorsOf(ctx, event), notify });
   return readEvent(ctx, edited.id, successor?.occurrence);
 }

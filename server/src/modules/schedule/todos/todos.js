@@ -18,14 +18,22 @@ const isOpen = sql`not done and not deleted`;
 const tombstoneCutoff = (ctx) => new Date(ctx.now - TOMBSTONE_DAYS * DAY_MS);
 
 export async function countOpenTodos(ctx) {
-  const { count } = await ctx.db.selectFrom('todos').select(sql`count(*)`.as('count')).where(isOpen).executeTakeFirst();
+  const { count } = await ctx.db
+    .selectFrom('todos')
+    .select(sql`count(*)`.as('count'))
+    .where(isOpen)
+    .executeTakeFirst();
   return count;
 }
 
 /** Locks all of the caller's to-dos, since one that is not there yet has no row to lock. */
 async function lockAndRead(ctx, ids) {
   await sql`select pg_advisory_xact_lock(hashtextextended(${`todos ${ctx.user.id}`}, 0))`.execute(ctx.db);
-  const rows = await ctx.db.selectFrom('todos').select(STATE).where(sql`id = any (${ids})`).execute();
+  const rows = await ctx.db
+    .selectFrom('todos')
+    .select(STATE)
+    .where(sql`id = any (${ids})`)
+    .execute();
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -34,7 +42,9 @@ async function save(ctx, todos) {
     const json = JSON_COLUMNS.map((column) => [column, todo[column] && JSON.stringify(todo[column])]);
     return { ...todo, ...Object.fromEntries(json), ownerId: ctx.user.id, updatedAt: ctx.now };
   });
-  const offered = Object.fromEntries([...STATE, 'updatedAt'].map((column) => [column, sql.ref(`excluded.${column}`)]));
+  const offered = Object.fromEntries(
+    [...STATE, 'updatedAt'].map((column) => [column, sql.ref(`excluded.${column}`)]),
+  );
   await ctx.db
     .insertInto('todos')
     .values(rows)
