@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { ScanLine } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { GettingStarted } from '../../components/accounts/GettingStarted';
 import { Figures } from '../../components/alerts/home/Figures';
@@ -8,13 +9,23 @@ import { LatestNotices, ToConfirm } from '../../components/alerts/home/NoticeSec
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useHome } from '../../hooks/alerts/useHome';
+import { useHasScreen } from '../../hooks/useScreens';
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const { query, now } = useHome(focused);
+  const scan = useHasScreen('Scan') && {
+    icon: ScanLine,
+    label: t('home.scan'),
+    onPress: () => navigation.navigate('Scan'),
+  };
   return (
-    <Screen title={t('home.title')} header={<Hero now={now} home={query.data} />} onRefresh={query.refetch}>
+    <Screen
+      title={t('home.title')}
+      header={<Hero now={now} home={query.data} action={scan} />}
+      onRefresh={query.refetch}
+    >
       {focused && <StatusBar style="light" />}
       <QueryState query={query}>
         {(home) => (
