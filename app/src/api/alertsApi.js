@@ -1,7 +1,7 @@
 import { api } from './client';
 
 export const alertsApi = {
-  home: (today) => api.get('/home', { today }),
+  home: (day) => api.get('/home', day),
   list: (params) => api.get('/notifications', params),
   audiences: () => api.get('/audiences'),
   reach: (audience) => api.get('/audiences/reach', audience),

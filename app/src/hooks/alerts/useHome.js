@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import dayjs from 'dayjs';
+import { getCalendars } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { alertsApi } from '../../api/alertsApi';
 import { coalesce } from '../../helpers/concurrency';
@@ -11,7 +12,10 @@ const BADGE_TOPICS = ['notices', 'notifications'];
 const CARD_TOPICS = ['events', 'todos', 'projects', 'shipments'];
 
 const deviceToday = () => dayjs().format('YYYY-MM-DD');
-const HOME = { queryKey: ['home'], queryFn: () => alertsApi.home(deviceToday()) };
+const HOME = {
+  queryKey: ['home'],
+  queryFn: () => alertsApi.home({ today: deviceToday(), timeZone: getCalendars()[0]?.timeZone }),
+};
 
 /** A figure of Home, for a badge. */
 export const useHomeFigure = (name) => useQuery({ ...HOME, select: (home) => home[name] }).data ?? 0;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { plainDate } from '#rules/common/fields.js';
 import { noticesForHome } from '../notices/home.js';
 import { scheduleForHome } from '../schedule/home.js';
-import { companyToday } from './companyToday.js';
+import { dateIn, isZone } from '../schedule/zones.js';
 import { countUnreadAlerts } from './inbox.js';
 
 const frame = {
@@ -17,7 +17,7 @@ const frame = {
   },
 };
 
-// Each area gives `{fields, read(ctx, {today})}`.
+// Each area gives `{fields, read(ctx, {today, timeZone})}`.
 const PARTS = [frame, noticesForHome, scheduleForHome];
 
 // Figures that the API promises, for areas that have no part above.
@@ -33,15 +33,17 @@ export default async function homeRoutes(api) {
     {
       schema: {
         tags: ['alerts'],
-        summary: "Everything on Home, for the device's date or else the company's",
-        querystring: z.object({ today: plainDate.optional() }),
+        summary: "Everything on Home, by the device's date and zone or else the company's",
+        querystring: z.object({ today: plainDate.optional(), timeZone: z.string().max(100).optional() }),
         response: { 200: homeSchema },
       },
     },
     async ({ ctx, query }) => {
-      const today = query.today ?? (await companyToday(ctx));
+      // A phone that names its zone oddly must still get its Home.
+      const timeZone = query.timeZone && isZone(query.timeZone) ? query.timeZone : ctx.user.timeZone;
+      const today = query.today ?? dateIn(ctx.now, timeZone);
       const home = { ...NONE };
-      for (const part of PARTS) Object.assign(home, await part.read(ctx, { today }));
+      for (const part of PARTS) Object.assign(home, await part.read(ctx, { today, timeZone }));
       return home;
     },
   );

@@ -5,8 +5,8 @@ import { noticeInput } from '#rules/notices/schemas.js';
 import { searchTextOf } from '#rules/notices/search.js';
 import { audit } from '../accounts/audit.js';
 import { checkedAudience } from '../alerts/audience.js';
-import { companyToday } from '../alerts/companyToday.js';
 import { removeAlertsAbout, retitleAlertsAbout } from '../alerts/inbox.js';
+import { dateIn } from '../schedule/zones.js';
 import {
   alertAbout,
   firstAlertKind,
@@ -37,12 +37,12 @@ export const ownNotice = (ctx, id) =>
     .forUpdate()
     .executeTakeFirstOrThrow(unavailable);
 
-async function checkDates(ctx, { draft, pinned, pinnedUntil, publishAt }) {
+function checkDates(ctx, { draft, pinned, pinnedUntil, publishAt }) {
   if (draft) return;
   if (publishAt && ctx.now - new Date(publishAt) > GRACE_MS) {
     throw invalidField('publishAt', 'publish_time_past', 'That time has passed. Choose a later one.');
   }
-  if (pinned && pinnedUntil && pinnedUntil < (await companyToday(ctx, publishAt ?? ctx.now))) {
+  if (pinned && pinnedUntil && pinnedUntil < dateIn(publishAt ?? ctx.now, ctx.user.timeZone)) {
     throw invalidField('pinnedUntil', 'pin_ends_early', 'The pin would end before the notice is published.');
   }
 }
@@ -71,7 +71,7 @@ async function release(ctx, { id }, { draft, publishAt = null }) {
 }
 
 export async function addNotice(ctx, input) {
-  await checkDates(ctx, input);
+  checkDates(ctx, input);
   const author = { authorId: ctx.user.id, authorDepartmentId: ctx.user.departmentId };
   const notice = await ctx.db
     .insertInto('notices')
@@ -122,7 +122,7 @@ export async function editNotice(ctx, id, { announceAgain, ...changes }) {
   if (published && (input.draft || input.publishAt)) {
     throw againstRule('already_published', 'This notice is already published.');
   }
-  await checkDates(ctx, input);
+  checkDates(ctx, input);
 
   const after = await update(ctx, id, {
     ...contentOf(input),
