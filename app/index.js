@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import './src/libs/sharedScript';
 import App from './App';
 
 registerRootComponent(App);

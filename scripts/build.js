@@ -14,6 +14,12 @@ function filesIn(folder, skip) {
     .flatMap((path) => (statSync(path).isDirectory() ? filesIn(path, skip) : path));
 }
 
+/** Keeps what only later screens need out of Sign-in's download. See app/src/libs/sharedScript.web.js. */
+function deferSharedScript(page) {
+  const tag = /<script src="([^"]*__common-[^"]*)" defer><\/script>/;
+  writeFileSync(page, readFileSync(page, 'utf8').replace(tag, '<meta name="shared-script" content="$1">'));
+}
+
 function precompress(folder) {
   // Quality 11 saves a few percent more and takes ten times as long.
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
@@ -37,6 +43,7 @@ const stamp = `${root}app/dist/.built`;
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== digest) {
   run('node', ['viewer/build.js']);
   runExpo(['export', '--platform', 'web']);
+  deferSharedScript(`${root}app/dist/index.html`);
   precompress(`${root}app/dist`);
   writeFileSync(stamp, digest);
 }

@@ -1,9 +1,3 @@
-import { View } from 'react-native';
-import { useTheme } from '../hooks/useTheme';
+import { Divider as Line } from 'react-native-paper';
 
-export function Divider({ inset = 14 }) {
-  const { colors } = useTheme();
-  return (
-    <View style={{ height: 1, marginHorizontal: inset, backgroundColor: colors.border, opacity: 0.7 }} />
-  );
-}
+export const Divider = ({ inset = 14 }) => <Line bold style={{ marginHorizontal: inset, opacity: 0.7 }} />;

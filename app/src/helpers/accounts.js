@@ -1,6 +1,6 @@
 import { presetOf } from '@portal/rules/accounts/roles.js';
 import i18next from 'i18next';
-import { joinParts } from './format';
+import { formatTime, joinParts } from './format';
 
 const keyOf = (role) => `accounts.roles.${role.replace('.', '_')}`;
 
@@ -18,6 +18,9 @@ export function accessSummary(person) {
     ? i18next.t(`accounts.presets.${preset}`)
     : i18next.t('accounts.roleCount', { count: person.roles.length });
 }
+
+/** Rounded up, so that the time shown is never a minute too early. */
+export const lockEndTime = (instant) => formatTime(Math.ceil(Date.parse(instant) / 60_000) * 60_000);
 
 export const namedOptions = (units = []) => units.map(({ id, name }) => ({ value: id, label: name }));
 

@@ -42,13 +42,14 @@ function WorkWeekField({ form }) {
       hint={t('accounts.company.workWeekHint')}
       error={error}
     >
-      <Inline wrap style={{ rowGap: 0 }}>
+      <Inline wrap gap="xs" style={{ rowGap: 0 }}>
         {FROM_MONDAY.map((day) => (
           <Chip
             key={day}
             label={dayjs().day(day).format('ddd')}
             selected={value.includes(day)}
             onPress={() => onChange(toggled(value, day))}
+            style={{ paddingHorizontal: 4 }}
           />
         ))}
       </Inline>

@@ -1,7 +1,7 @@
 import { Hourglass, Lock } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { lockEndTime } from '../../helpers/accounts';
 import { errorText } from '../../helpers/errors';
-import { formatTime } from '../../helpers/format';
 import { Banner } from '../Banner';
 
 export function SignInFailure({ error }) {
@@ -26,8 +26,7 @@ export function SignInFailure({ error }) {
     );
   }
   if (error.status === 423) {
-    // Rounded up, so that the time shown is never a minute too early.
-    const time = formatTime(Math.ceil(Date.parse(error.details.retryAt) / 60_000) * 60_000);
+    const time = lockEndTime(error.details.retryAt);
     return (
       <Banner
         tone="danger"

@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider, configureFonts } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider, configureFonts } from 'react-native-paper';
 import { darkTheme } from '../../assets/theme/dark';
 import { lightTheme } from '../../assets/theme/light';
 import { languageFor, showLanguage } from '../../helpers/i18n';
@@ -11,11 +11,13 @@ import { ThemeContext } from '../../hooks/useTheme';
 import { matchChrome } from '../../libs/pageChrome';
 import { preferences } from '../../libs/preferences';
 
-const paperThemeOf = ({ colors, fontFamily }, base) => ({
-  ...base,
+// Not Paper's MD3 themes: its Babel plugin does not know them, and would bundle all of Paper.
+const paperThemeOf = ({ colors, fontFamily, dark }) => ({
+  ...DefaultTheme,
+  dark,
   fonts: configureFonts({ config: { fontFamily } }),
   colors: {
-    ...base.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     background: colors.page,
     surface: colors.card,
@@ -28,8 +30,8 @@ const paperThemeOf = ({ colors, fontFamily }, base) => ({
 });
 
 const LOOKS = {
-  light: { theme: lightTheme, paper: paperThemeOf(lightTheme, MD3LightTheme) },
-  dark: { theme: darkTheme, paper: paperThemeOf(darkTheme, MD3DarkTheme) },
+  light: { theme: lightTheme, paper: paperThemeOf(lightTheme) },
+  dark: { theme: darkTheme, paper: paperThemeOf(darkTheme) },
 };
 
 function Applied({ appearance, language: chosenLanguage, children }) {

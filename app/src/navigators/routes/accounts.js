@@ -1,12 +1,14 @@
 import { HardDrive, LayoutGrid } from 'lucide-react-native';
 import { useWaitingSignups } from '../../hooks/accounts/useSignups';
+import SignInScreen from '../../screens/accounts/SignInScreen';
 
 export default [
   {
     name: 'SignIn',
     path: 'sign-in',
     public: true,
-    load: () => import('../../screens/accounts/SignInScreen'),
+    // The one screen in the first download.
+    load: async () => ({ default: SignInScreen }),
   },
   {
     name: 'Signup',

@@ -8,7 +8,8 @@ import { Button } from '../../components/Button';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { formatAgo, formatTime, joinParts } from '../../helpers/format';
+import { lockEndTime } from '../../helpers/accounts';
+import { formatAgo, joinParts } from '../../helpers/format';
 import { useUnits } from '../../hooks/accounts/useOrganisation';
 import { useGrantableProjects, usePerson, useUnlockPerson } from '../../hooks/accounts/usePeople';
 import { useSession } from '../../hooks/accounts/useSession';
@@ -49,7 +50,7 @@ function Person({ person, onEdit, onRefresh }) {
         <Banner
           tone="danger"
           icon={Lock}
-          message={t('accounts.person.lockedUntil', { time: formatTime(person.lockedUntil) })}
+          message={t('accounts.person.lockedUntil', { time: lockEndTime(person.lockedUntil) })}
           action={!obstacle && unlockAction}
         />
       )}
