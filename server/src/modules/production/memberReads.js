@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import { pageOf } from '#platform/database/paging.js';
+import { unavailable } from '#platform/refusals.js';
+import { memberSchema } from '#rules/production/answers.js';
+import { markOrderKey, searchKey } from '#rules/production/marks.js';
+import { historyOfMember } from './history.js';
+import { whoOf } from './plans.js';
+import { checkProject } from './projectLock.js';
+
+const COLUMNS = Object.keys(memberSchema.shape);
+
+/** Members that are not retired, narrowed by the filters of the list routes. */
+export function membersWhere(ctx, { projectId, stage, phase, shipmentId, held, late, mark, q }) {
+  let query = ctx.db.selectFrom('members').select(COLUMNS).where('retiredAt', 'is', null);
+  for (const [name, value] of Object.entries({ projectId, stage, phase, shipmentId, held })) {
+    if (value !== undefined) query = query.where(name, '=', value);
+  }
+  if (mark) query = query.where('orderKey', '=', markOrderKey(mark));
+  if (q) query = query.where(sql`strpos(search_text, ${searchKey(q)}) > 0`);
+  if (late === undefined) return query;
+  return query.where(
+    sql`coalesce(stage <> 'shipped' and planned_ship_date < ${whoOf(ctx).day}, false) = ${late}`,
+  );
+}
+
+export const inMarkOrder = (query) => query.orderBy('orderKey').orderBy('serial').execute();
+
+export function listMembers(ctx, projectId, query) {
+  checkProject(ctx, projectId);
+  return pageOf(membersWhere(ctx, { ...query, projectId }), query, ['orderKey', 'serial']);
+}
+
+/** Across the caller's projects that are not archived. */
+export async function searchMembers(ctx, query) {
+  const projects = await ctx.db
+    .selectFrom('projects')
+    .select(['id', 'code', 'name'])
+    .where('archivedAt', 'is', null)
+    .execute();
+  const byId = new Map(projects.map((project) => [project.id, project]));
+  const found = membersWhere(ctx, query).where(sql`project_id = any (${[...byId.keys()]}::uuid[])`);
+  const page = await pageOf(found, query, ['orderKey', 'projectId', 'serial']);
+  for (const member of page.items) {
+    const { code, name } = byId.get(member.projectId);
+    Object.assign(member, { projectCode: code, projectName: name });
+  }
+  return page;
+}
+
+/** Retired members too. */
+export async function findMember(ctx, memberId) {
+  const member = await ctx.db
+    .selectFrom('members')
+    .select([...COLUMNS, 'interchangeable', 'retiredAt'])
+    .where('id', '=', memberId)
+    .executeTakeFirst();
+  if (!member) throw unavailable();
+  return member;
+}
+
+// Every member starts as planned, which is no change of stage.
+const changesStage = ({ kind, stage }) => stage !== null && (kind !== 'added' || stage !== 'planned');
+
+export async function readMember(ctx, memberId) {
+  const member = await findMember(ctx, memberId);
+  const history = await historyOfMember(ctx, member);
+  const holds = await ctx.db
+    .selectFrom('holds')
+    .select(['id', 'cause', 'reason', 'at', 'byUserId', sql`person_name(by_user_id)`.as('byName')])
+    .where('memberId', '=', memberId)
+    .where('liftedAt', 'is', null)
+    .orderBy('at')
+    .execute();
+  const stageHistory = history
+    .filter(changesStage)
+    .map(({ stage, at, byUserId, byName, reason }) => ({ stage, at, byUserId, byName, reason }));
+  return { ...member, stageHistory, history, holds };
+}
