@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { startCompany } from '#testkit/company.js';
-import { post } from '../notices/kit.js';
+import { addProject, post } from '../notices/kit.js';
 
 let company;
 
@@ -42,4 +42,15 @@ test('Home names the three newest notices to confirm, and says when there are mo
   assert.deepEqual(await waiting(), ['dcb', true]);
   await person.post(`/notices/${(await person.get('/home')).noticesToConfirm[0].id}/confirm`);
   assert.deepEqual(await waiting(), ['cba', false]);
+});
+
+test("Home shows three of the person's own projects, and none without the role", async () => {
+  const ids = [];
+  for (const code of ['A', 'B', 'C', 'D', 'E']) ids.push((await addProject(company, code)).id);
+  const codesFor = async (roles) => {
+    const person = await company.addPerson({ roles, projectIds: ids.slice(1) });
+    return (await person.get('/home')).projects.map(({ code }) => code);
+  };
+  assert.deepEqual(await codesFor(['production.view']), ['B', 'C', 'D']);
+  assert.deepEqual(await codesFor([]), []);
 });

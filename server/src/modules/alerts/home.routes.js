@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { plainDate } from '#rules/common/fields.js';
 import { noticesForHome } from '../notices/home.js';
+import { projectsForHome } from '../production/home.js';
 import { scheduleForHome } from '../schedule/home.js';
 import { dateIn, isZone } from '../schedule/zones.js';
 import { countUnreadAlerts } from './inbox.js';
@@ -18,7 +19,7 @@ const frame = {
 };
 
 // Each area gives `{fields, read(ctx, {today, timeZone})}`.
-const PARTS = [frame, noticesForHome, scheduleForHome];
+const PARTS = [frame, noticesForHome, scheduleForHome, projectsForHome];
 
 // Figures that the API promises, for areas that have no part above.
 const NONE = { pendingApprovals: 0, streak: 0 };
