@@ -1,5 +1,6 @@
 import { sendAlert } from '#modules/alerts/sendAlert.js';
 import { post } from '../server/test/notices/kit.js';
+import { expectAccessible } from './kit/accessible.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -38,6 +39,7 @@ test('Acceptance check 12: Notifications off', async ({ company, page }) => {
   await page.getByRole('tab', { name: 'More' }).click();
   await button(page, /Notifications are off: badges only/).click();
   await expect(page.getByText(/Allow notifications in your browser/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('notifications open their item, can be muted, and come once after a gap in the signal', async ({
@@ -79,6 +81,7 @@ test('notifications open their item, can be muted, and come once after a gap in 
   await button(page, 'Back').click();
   await post(company.admin, { title: 'Muted' });
   await expect(button(page, /Muted.*Unread/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Mark all as read').click();
   await expect.poll(async () => (await person.get('/home')).unreadAlerts).toBe(0);
   expect(await shownTitles(page)).toEqual(['First', 'Missed']);

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { post } from '../server/test/notices/kit.js';
+import { expectAccessible } from './kit/accessible.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -49,6 +50,7 @@ test('a notice is written, read and confirmed offline, followed up, edited and w
     await page.getByRole('switch', { name: 'Ask readers to confirm' }).click();
     await page.getByRole('switch', { name: 'Pin to the top' }).click();
     await expect(page.getByText('Reaches 2 people')).toBeVisible();
+    await expectAccessible(page);
 
     await page.reload();
     await expect(page.getByText('Your unsaved draft is back.')).toBeVisible();
@@ -59,6 +61,7 @@ test('a notice is written, read and confirmed offline, followed up, edited and w
     );
     await button(page, 'Publish').click();
     await expect(page.getByText('Confirmed by 0 of 2')).toBeVisible();
+    await expectAccessible(page);
   });
 
   const [notice] = (await welder.get('/notices')).items;
@@ -69,8 +72,10 @@ test('a notice is written, read and confirmed offline, followed up, edited and w
 
   await test.step('read and confirm with no signal', async () => {
     await expect(phone.getByRole('heading', { name: 'Please confirm' })).toBeVisible();
+    await expectAccessible(phone);
     await unreadCard(phone, 1).click();
     await expect(phone.getByText('No lifts in bay B')).toBeVisible();
+    await expectAccessible(phone);
     await phone.waitForTimeout(1500);
     setOffline(company, true);
     await phone.reload();
@@ -85,6 +90,7 @@ test('a notice is written, read and confirmed offline, followed up, edited and w
 
     await button(phone, 'View rope.jpg').click();
     await expect(phone.getByRole('dialog', { name: 'rope.jpg' })).toBeVisible();
+    await expectAccessible(phone);
     await button(phone, 'Close').click();
     const download = phone.waitForEvent('download');
     await button(phone, /점검표/).click();
@@ -98,6 +104,7 @@ test('a notice is written, read and confirmed offline, followed up, edited and w
     await expect(page.getByText('Reminded 1 person')).toBeVisible();
     await page.getByRole('tab', { name: 'Confirmed 1' }).click();
     await expect(page.getByText('Welder')).toBeVisible();
+    await expectAccessible(page);
     const download = page.waitForEvent('download');
     await button(page, 'Export to Excel').click();
     expect((await download).suggestedFilename()).toBe('Readers - Crane 2 is out of service.xlsx');
@@ -134,4 +141,62 @@ test('markup stays text, and a picture from another site is not loaded', async (
     page.getByText('[run](javascript:alert(1)) PL 300*200*8').filter({ visible: true }),
   ).toBeVisible();
   await expect(page.locator('img, b')).toHaveCount(0);
+});
+
+test('a draft for one department is scheduled, after a failed upload is sent again', async ({
+  company,
+  newDevice,
+}) => {
+  const { admin } = company;
+  const quality = await admin.post('/departments', { name: 'Quality', adminUserIds: [admin.id] });
+  await company.addPerson({ departmentId: quality.id });
+  const page = await newDevice({ timezoneId: 'America/Los_Angeles' });
+  await signIn(page, admin, '/write-notice');
+  await page.getByLabel('Title').fill('Audit next week');
+  await button(page, /^Audience/).click();
+  await page.getByText('One department').click();
+  await button(page, 'Save draft').click();
+  await expect(page.getByText('Choose a department.')).toBeVisible();
+  await button(page, /^Department/).click();
+  await page.getByText('Quality').click();
+  await expect(page.getByText('Reaches 1 person')).toBeVisible();
+
+  Object.assign(company.faults, { refuse: 503, only: ({ url }) => url === '/files' });
+  await choose(page, 'Files', { name: 'plan.txt', mimeType: 'text/plain', buffer: Buffer.from('Plan') });
+  await expect(button(page, 'Send plan.txt again')).toBeVisible();
+  await button(page, 'Save draft').click();
+  await expect(page.getByText('Wait until every file is sent, or remove those that failed.')).toBeVisible();
+  company.faults.reset();
+  await button(page, 'Send plan.txt again').click();
+  await expect(page.getByText('1 kB')).toBeVisible();
+  await button(page, 'Save draft').click();
+  await expect(page.getByText('Only you can see this draft.')).toBeVisible();
+
+  await button(page, 'Edit').click();
+  await page.getByRole('switch', { name: 'Publish later' }).click();
+  await page.getByLabel('Date', { exact: true }).fill('2020-01-15');
+  await button(page, 'Preview').click();
+  await expect(page.getByText('That time has passed. Choose a later one.')).toBeVisible();
+  await page.getByLabel('Date', { exact: true }).fill('2099-01-15');
+  await button(page, 'Preview').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Schedule' }).click();
+  await expect(page.getByText('Only you can see this until it is published.')).toBeVisible();
+  expect((await admin.get('/notices', { filter: 'mine' })).items).toMatchObject([
+    {
+      status: 'scheduled',
+      publishAt: '2099-01-15T16:00:00.000Z',
+      departmentId: quality.id,
+      attachments: [{ name: 'plan.txt' }],
+    },
+  ]);
+
+  await button(page, 'Options').click();
+  await button(page, 'Delete').click();
+  await page
+    .getByRole('dialog', { name: 'Delete this notice?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect(page.getByText('No notices yet')).toBeVisible();
+  await button(page, 'New notice').click();
+  await expect(page.getByLabel('Title')).toHaveValue('');
 });
