@@ -37,21 +37,22 @@ export function SheetFrame({ onClose, heading, footer, children }) {
           >
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom }}
+              contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
             >
               {heading}
               {children}
-              {footer}
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
+        {footer && <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>}
       </KeyboardAvoidingView>
     </Portal>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  area: { flex: 1 },
-  panel: { backgroundColor: colors.card, borderRadius: 24 },
+  area: { flex: 1, overflow: 'hidden' },
+  footer: { backgroundColor: colors.card },
+  panel: { backgroundColor: colors.card, borderRadius: 0, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   handle: { width: 40, backgroundColor: colors.outline },
 }));

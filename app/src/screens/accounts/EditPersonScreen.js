@@ -5,6 +5,7 @@ import { AccessFields } from '../../components/accounts/AccessFields';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { namedOptions } from '../../helpers/accounts';
@@ -33,6 +34,7 @@ function PersonForm({ person, onSaved }) {
       onSaved();
     },
   });
+  useLeaveGuard(form);
   return (
     <Screen title={t('accounts.person.edit')} subtitle={person.name} footer={<SubmitButton form={form} />}>
       <AccessFields form={form} person={person} />

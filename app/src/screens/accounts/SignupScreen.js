@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { namedOptions } from '../../helpers/accounts';
@@ -32,6 +33,7 @@ export default function SignupScreen({ navigation }) {
     onSubmit: async (request) =>
       navigation.replace('SignupStatus', { requestId: await requestAccount(request) }),
   });
+  useLeaveGuard(form);
   const isPartner = form.watch('kind') === 'partner';
 
   return (
