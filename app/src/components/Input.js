@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Platform, TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 
 /** The frame of every text box and picker, so that they all look alike. */
@@ -34,11 +34,29 @@ export const useInputStyles = makeStyles(({ colors, radius, size, space, type })
   endButton: { marginRight: -space.md },
 }));
 
+/**
+ * On a phone a sheet is drawn through a portal, where a new value arrives one render late. The box would put
+ * the old text back meanwhile, which breaks a Korean syllable in the making, so it holds what was typed until then.
+ */
+function useHeldText({ value, onChangeText }) {
+  const [held, setHeld] = useState(null);
+  useEffect(() => setHeld(null), [held]);
+  if (Platform.OS === 'web' || value === undefined) return null;
+  return {
+    value: held ?? value,
+    onChangeText(text) {
+      setHeld(text);
+      onChangeText?.(text);
+    },
+  };
+}
+
 /** A bare text box, with an optional `icon` before the text and anything as `end` after it. */
 export function Input({ icon: Icon, end, pill, invalid, onFocus, onBlur, style, inputStyle, ...props }) {
   const styles = useInputStyles();
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
+  const heldText = useHeldText(props);
   const track = (isFocused, handler) => (event) => {
     setFocused(isFocused);
     handler?.(event);
@@ -54,6 +72,7 @@ export function Input({ icon: Icon, end, pill, invalid, onFocus, onBlur, style, 
         maxFontSizeMultiplier={2}
         aria-invalid={Boolean(invalid)}
         {...props}
+        {...heldText}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
         style={[styles.text, props.multiline && styles.lines, inputStyle]}
