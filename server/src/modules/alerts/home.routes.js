@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { plainDate } from '#rules/common/fields.js';
+import { approvalsForHome } from '../approvals/home.js';
 import { noticesForHome } from '../notices/home.js';
 import { projectsForHome } from '../production/home.js';
 import { scheduleForHome } from '../schedule/home.js';
@@ -19,14 +20,12 @@ const frame = {
 };
 
 // Each area gives `{fields, read(ctx, {today, timeZone})}`.
-const PARTS = [frame, noticesForHome, scheduleForHome, projectsForHome];
+const PARTS = [frame, approvalsForHome, noticesForHome, scheduleForHome, projectsForHome];
 
 // Figures that the API promises, for areas that have no part above.
-const NONE = { pendingApprovals: 0, streak: 0 };
+const NONE = { streak: 0 };
 
-const homeSchema = z.object(
-  Object.assign({ pendingApprovals: z.int(), streak: z.int() }, ...PARTS.map((part) => part.fields)),
-);
+const homeSchema = z.object(Object.assign({ streak: z.int() }, ...PARTS.map((part) => part.fields)));
 
 export default async function homeRoutes(api) {
   api.get(

@@ -1,8 +1,9 @@
+import { leaveLayer } from '../../approvals/leaveLayer.js';
 import { eventLayer } from './eventLayer.js';
 
 // A layer is `(ctx, {from, to, timeZone, limit})`, and gives up to `limit` items of calendarItemSchema.
 // The app draws each item's `layer` by its entry in constants/calendarLayers.js.
-const OTHER_LAYERS = [];
+const OTHER_LAYERS = [leaveLayer];
 
 export async function otherItems(ctx, range) {
   const items = [];
