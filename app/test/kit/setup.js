@@ -15,6 +15,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// It cannot even be imported on the Android preset. Tests of alerts bring a stand-in of their own.
+jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
+
 // FlashList draws no rows until it has measured a window.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

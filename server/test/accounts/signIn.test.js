@@ -77,11 +77,14 @@ test('signing out ends the session at once', async () => {
   await assert.rejects(refresh(person.session.refreshToken), { status: 401 });
 });
 
-test('a disabled person loses the API and live events at once', async () => {
+test('a disabled person loses the API, live events and their calendar feed at once', async () => {
   const person = await company.addPerson();
   const { socket } = await listenAs(company.url, person);
+  const { path: feed } = await person.post('/calendar/feed');
+  assert.equal((await anonymous.send('GET', feed)).status, 200);
   await admin.patch(`/users/${person.id}`, { status: 'disabled' });
 
+  await assert.rejects(anonymous.get(feed), { status: 403 });
   await eventually(() => socket.disconnected);
   await assert.rejects(listenAs(company.url, person), { message: 'not_signed_in' });
   await assert.rejects(person.get('/me'), { status: 401 });
