@@ -22,3 +22,8 @@ export function useOutboxSummary() {
 
 /** From 0 to 1 while the entry is being sent, otherwise undefined. */
 export const useSendingProgress = (entryId) => useSelector((state) => state.queue.sending[entryId]);
+
+export function useUnsentCount() {
+  const { waiting, stuck } = useOutboxSummary();
+  return waiting + stuck;
+}

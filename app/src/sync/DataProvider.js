@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { store } from '../redux/store';
 import { startAlerts } from './alerts/startAlerts';
+import './production/projectStore';
 import { queryClient } from './queryClient';
 import { startSession } from './session';
 

@@ -41,7 +41,9 @@ async function retireSent() {
   const topics = new Map(
     sent.flatMap((entry) => entry.topics).map((topic) => [JSON.stringify(topic), topic]),
   );
-  await Promise.all([...topics.values()].map((topic) => refreshTopic(topic, { offScreen: true })));
+  await Promise.all(
+    [...topics.values()].map((topic) => refreshTopic(topic, { offScreen: !topic.shownOnly })),
+  );
   if (topics.size && !(await checkServer())) return;
   for (const entry of sent) await removeEntry(entry);
 }

@@ -1,0 +1,81 @@
+import { curveOf } from '@portal/rules/production/figures.js';
+import { progressOf } from '@portal/rules/production/stages.js';
+import { ChevronRight } from 'lucide-react-native';
+import { memo, useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatNumber } from '../../helpers/format';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { Card } from '../Card';
+import { Dot } from '../Dot';
+import { Inline } from '../Inline';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Sparkline } from './Sparkline';
+import { StageBar, STAGES_FROM_DONE } from './StageBar';
+
+const NO_MEMBERS = [];
+
+/** In grams, because the share is worked out in whole numbers. */
+export const progressByWeight = ({ stageWeightsKg, totalWeightKg }) =>
+  progressOf(Math.round(stageWeightsKg.shipped * 1000), Math.round(totalWeightKg * 1000));
+
+// It reads every member, and may follow the rest of the screen by a moment.
+const Trend = memo(function Trend({ members, today }) {
+  const curve = useMemo(() => curveOf(members, today), [members, today]);
+  return curve.length > 1 ? <Sparkline curve={curve} total={members.length} /> : null;
+});
+
+/** The percentage, which opens the overview, over the count of each stage, which filters by it. */
+export function ProjectSummary({ store: { totals, members }, today, stage: chosen, onStage, onOpen }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const trendMembers = useDeferredValue(members, NO_MEMBERS);
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={onOpen} accessibilityHint={t('overview.title')} style={styles.headline}>
+        <Text variant="display">{totals.progress}%</Text>
+        <View style={styles.captions}>
+          <Text variant="caption">{t('projects.byCount')}</Text>
+          {totals.totalWeightKg > 0 && (
+            <Text variant="caption">{t('projects.byWeight', { percent: progressByWeight(totals) })}</Text>
+          )}
+        </View>
+        <Trend members={trendMembers} today={today} />
+        <ChevronRight size={18} color={colors.outline} style={styles.chevron} />
+      </Touchable>
+      <StageBar counts={totals.stageCounts} />
+      <View style={styles.legend}>
+        {STAGES_FROM_DONE.map((stage) => (
+          <Touchable
+            key={stage}
+            label={`${t(`stages.${stage}`)} ${formatNumber(totals.stageCounts[stage])}`}
+            onPress={() => onStage(stage === chosen ? null : stage)}
+            style={[styles.stage, stage === chosen && styles.chosen]}
+          >
+            <Text variant="strong">{formatNumber(totals.stageCounts[stage])}</Text>
+            <Inline style={styles.name}>
+              <Dot tone={stage} size={7} />
+              <Text variant="caption" color={stage === chosen ? 'text' : 'muted'} style={styles.label}>
+                {t(`stages.${stage}`)}
+              </Text>
+            </Inline>
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+  card: { paddingBottom: 6, paddingTop: space.md },
+  headline: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  captions: { flex: 1 },
+  chevron: { marginHorizontal: -6 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6, marginTop: -space.xs },
+  stage: { flexGrow: 1, minHeight: size.target, padding: space.xs, borderRadius: radius.sm },
+  chosen: { backgroundColor: colors.track },
+  name: { gap: 3 },
+  label: { fontSize: 11.5 },
+}));

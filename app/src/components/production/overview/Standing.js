@@ -1,0 +1,66 @@
+import { CalendarCheck, CirclePause, Clock } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDate, formatNumber, formatWeight, joinParts } from '../../../helpers/format';
+import { Card } from '../../Card';
+import { FigureCard } from '../../FigureCard';
+import { Inline } from '../../Inline';
+import { Row } from '../../Row';
+import { RowGroup } from '../../RowGroup';
+import { Text } from '../../Text';
+import { shippedLine } from '../ProjectCard';
+import { progressByWeight } from '../ProjectSummary';
+import { SchedulePill } from '../SchedulePill';
+import { StageBar } from '../StageBar';
+
+/** The headline: how far the job is, what holds it up, and when it should end. */
+export function Standing({ figures: { totals, late, held, forecast }, onOpen }) {
+  const { t } = useTranslation();
+  const trouble = (icon, tone, label, { count, weightKg }, filter) => (
+    <FigureCard
+      icon={icon}
+      tone={count > 0 ? tone : 'neutral'}
+      value={formatNumber(count)}
+      label={joinParts(label, count > 0 && formatWeight(weightKg))}
+      onPress={() => onOpen(filter)}
+    />
+  );
+  return (
+    <>
+      <Card onPress={() => onOpen({ stage: 'shipped' })}>
+        <Inline gap="md">
+          <Text variant="display">{totals.progress}%</Text>
+          <View style={styles.captions}>
+            <Text variant="caption">{t('projects.byCount')}</Text>
+            {totals.totalWeightKg > 0 && (
+              <Text variant="caption">{t('projects.byWeight', { percent: progressByWeight(totals) })}</Text>
+            )}
+          </View>
+          <SchedulePill totals={totals} />
+        </Inline>
+        <StageBar counts={totals.stageCounts} />
+        <Text variant="caption">{shippedLine(totals)}</Text>
+      </Card>
+      <Inline align="stretch">
+        {trouble(Clock, 'danger', t('members.late'), late, { late: true })}
+        {trouble(CirclePause, 'warning', t('members.onHold'), held, { held: true })}
+      </Inline>
+      {forecast && (
+        <RowGroup>
+          <Row
+            icon={CalendarCheck}
+            tone="info"
+            title={t('overview.forecast', { date: formatDate(forecast.date) })}
+            subtitle={t('overview.forecastBasis', {
+              left: totals.memberTotal - totals.memberShipped,
+              perWeek: forecast.perWeek,
+            })}
+            onPress={() => onOpen({ unshipped: true })}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ captions: { flex: 1 } });

@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSelector } from 'react-redux';
+import { projectsApi } from '../../api/projectsApi';
+import { showsIn } from '../../sync/production/projectStore';
+import { refreshUser } from '../../sync/session';
+import { useDirectWrite } from '../useDirectWrite';
+import { usePagedList } from '../usePagedList';
+import { useProjectStore } from './useProjectStore';
+
+/** All of the person's current projects, or their archived ones, as an array. */
+export function useProjects({ archived = false, enabled = true } = {}) {
+  return useQuery({
+    queryKey: ['projects', 'list', archived],
+    queryFn: () => projectsApi.list(archived),
+    enabled,
+  });
+}
+
+/** A listed project with its unsent changes counted in. */
+export function useProjectWithUnsent(project) {
+  const hasUnsent = useSelector((state) => state.queue.entries.some(showsIn(project.id)));
+  return useProjectStore(hasUnsent ? project.id : null).project ?? project;
+}
+
+/** Creates a project, or with `projectId` changes that one. */
+export function useSaveProject(projectId) {
+  return useDirectWrite({
+    write: (fields, options) =>
+      projectId ? projectsApi.change(projectId, fields, options) : projectsApi.create(fields, options),
+    topics: ({ id }) => [{ topic: 'projects', projectId: id }],
+    onSuccess: () => projectId || refreshUser(),
+  });
+}
+
+export function useProjectActivity(projectId) {
+  return usePagedList({
+    queryKey: ['projects', projectId, 'activity'],
+    fetchPage: (cursor) => projectsApi.activity(projectId, cursor),
+  });
+}
