@@ -6,6 +6,7 @@ import { GettingStarted } from '../../components/accounts/GettingStarted';
 import { Figures } from '../../components/alerts/home/Figures';
 import { Hero } from '../../components/alerts/home/Hero';
 import { LatestNotices, ToConfirm } from '../../components/alerts/home/NoticeSections';
+import { ProjectsSection } from '../../components/alerts/home/ProjectsSection';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useHome } from '../../hooks/alerts/useHome';
@@ -33,6 +34,7 @@ export default function HomeScreen({ navigation }) {
             <Figures home={home} />
             <GettingStarted />
             <ToConfirm home={home} />
+            <ProjectsSection home={home} />
             <LatestNotices home={home} />
           </>
         )}

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { dateIn } from '#rules/common/dates.js';
 import { plainDate } from '#rules/common/fields.js';
 import { approvalsForHome } from '../approvals/home.js';
 import { noticesForHome } from '../notices/home.js';
 import { projectsForHome } from '../production/home.js';
 import { scheduleForHome } from '../schedule/home.js';
-import { dateIn, isZone } from '../schedule/zones.js';
+import { isZone } from '../schedule/zones.js';
 import { countUnreadAlerts } from './inbox.js';
 
 const frame = {

@@ -1,12 +1,12 @@
 import { attachFiles } from '#platform/files/records.js';
 import { againstRule, invalidField, parseInput, unavailable } from '#platform/refusals.js';
+import { dateIn } from '#rules/common/dates.js';
 import { plainTextOf } from '#rules/notices/formatting.js';
 import { noticeInput } from '#rules/notices/schemas.js';
 import { searchTextOf } from '#rules/notices/search.js';
 import { audit } from '../accounts/audit.js';
 import { checkedAudience } from '../alerts/audience.js';
 import { removeAlertsAbout, retitleAlertsAbout } from '../alerts/inbox.js';
-import { dateIn } from '../schedule/zones.js';
 import {
   alertAbout,
   firstAlertKind,

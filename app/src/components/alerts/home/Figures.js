@@ -1,4 +1,4 @@
-import { Megaphone } from 'lucide-react-native';
+import { ListChecks, Megaphone } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../helpers/format';
 import { useScreens } from '../../../hooks/useScreens';
@@ -8,6 +8,14 @@ import { Inline } from '../../Inline';
 
 // One line for each card. It shows for those who have its `screen`.
 const FIGURES = [
+  {
+    field: 'openTodos',
+    icon: ListChecks,
+    tone: 'info',
+    label: 'home.todos',
+    screen: 'Schedule',
+    link: '/schedule?view=todos',
+  },
   {
     field: 'unreadNotices',
     icon: Megaphone,
