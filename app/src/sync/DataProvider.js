@@ -6,16 +6,19 @@ import { store } from '../redux/store';
 import { startAlerts } from './alerts/startAlerts';
 import './production/projectStore';
 import { queryClient } from './queryClient';
+import { startSchedule } from './schedule/startSchedule';
 import { startSession } from './session';
 
 export function DataProvider({ children }) {
   useEffect(() => {
     const stopAlerts = startAlerts();
+    const stopSchedule = startSchedule();
     const stop = startSession();
     const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => {
       focus?.remove();
       stopAlerts();
+      stopSchedule();
       stop();
     };
   }, []);

@@ -4,6 +4,7 @@ import { defineBackgroundTask } from '../../libs/backgroundTask';
 import { preferences } from '../../libs/preferences';
 import { systemAlerts } from '../../libs/systemAlerts';
 import { currentUser } from '../../redux/store';
+import { refreshSchedule } from '../schedule/startSchedule';
 import { refreshUser, resumeSession } from '../session';
 import { deliverMissed } from './delivery';
 import { refreshReminders } from './reminders';
@@ -15,6 +16,7 @@ export const backgroundCheck = defineBackgroundTask('check-alerts', async () => 
   showLanguage(languageFor(preferences.get().language, getLocales()));
   // A category may have been muted on another device.
   await refreshUser();
+  await refreshSchedule();
   await refreshReminders();
   const alerts = await deliverMissed();
   await systemAlerts.setBadge(alerts.filter((alert) => !alert.readAt).length);

@@ -2,7 +2,7 @@ import { leaveLayer } from '../../approvals/leaveLayer.js';
 import { eventLayer } from './eventLayer.js';
 
 // A layer is `(ctx, {from, to, timeZone, limit})`, and gives up to `limit` items of calendarItemSchema.
-// The app draws each item's `layer` by its entry in constants/calendarLayers.js.
+// The app draws each item's `layer` by its entry in helpers/schedule/layers.js.
 const OTHER_LAYERS = [leaveLayer];
 
 export async function otherItems(ctx, range) {
