@@ -7,15 +7,19 @@ import { Figures } from '../../components/alerts/home/Figures';
 import { Hero } from '../../components/alerts/home/Hero';
 import { LatestNotices, ToConfirm } from '../../components/alerts/home/NoticeSections';
 import { ProjectsSection } from '../../components/alerts/home/ProjectsSection';
+import { TodaySection } from '../../components/alerts/home/TodaySection';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { useHome } from '../../hooks/alerts/useHome';
+import { useOpenTodoCount } from '../../hooks/schedule/useTodos';
 import { useHasScreen } from '../../hooks/useScreens';
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
-  const { query, now } = useHome(focused);
+  const { query, now, outdated } = useHome(focused);
+  // The device's own count includes changes that are not sent yet.
+  const openTodos = useOpenTodoCount();
   const scan = useHasScreen('Scan') && {
     icon: ScanLine,
     label: t('home.scan'),
@@ -31,9 +35,10 @@ export default function HomeScreen({ navigation }) {
       <QueryState query={query}>
         {(home) => (
           <>
-            <Figures home={home} />
+            <Figures home={{ ...home, openTodos: openTodos ?? home.openTodos }} />
             <GettingStarted />
             <ToConfirm home={home} />
+            <TodaySection home={home} now={now} outdated={outdated} />
             <ProjectsSection home={home} />
             <LatestNotices home={home} />
           </>

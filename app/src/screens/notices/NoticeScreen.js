@@ -15,6 +15,8 @@ import { useAbilities, useSession } from '../../hooks/accounts/useSession';
 import { useTally } from '../../hooks/notices/useAuthoring';
 import { awaitsConfirmation, useNotice } from '../../hooks/notices/useNotices';
 import { sendConfirmation, sendRead } from '../../hooks/notices/useReceipts';
+import { useMakeTodo } from '../../hooks/schedule/useMakeTodo';
+import { useHasScreen } from '../../hooks/useScreens';
 import { showError } from '../../libs/toast';
 
 loadFormatting();
@@ -59,9 +61,12 @@ export default function NoticeScreen({ navigation, route }) {
   const own = useAbilities().postNotices && notice?.authorId === user?.id;
   const { data: tally } = useTally(noticeId, own && Boolean(notice.publishedAt));
   const menu = useNoticeActions(notice, own);
+  const makeTodo = useMakeTodo({ path: `/notices/${noticeId}`, label: notice?.title });
+  const hasTodos = useHasScreen('NewTodo');
   useReadReceipt(notice);
 
   const actions = [
+    hasTodos && notice?.status === 'published' && makeTodo,
     menu.length > 0 && {
       icon: EllipsisVertical,
       label: t('common.options'),
