@@ -1,3 +1,4 @@
+import { SURROUNDINGS_INDEX } from '../format/layout.js';
 import { readModel } from '../format/readModel.js';
 import { packBySerial } from '../protocol.js';
 import { loadBytes, report } from './bridge.js';
@@ -32,7 +33,12 @@ export function commandsFor(viewer) {
         if (opening !== command) return;
         viewer.show(model, command);
         viewer.loop.drawNow({ pixels: REST_PIXELS });
-        if (viewer.renderer) report({ type: 'shown', drawn: drawnSerials(viewer.scene) });
+        if (viewer.renderer)
+          report({
+            type: 'shown',
+            drawn: drawnSerials(viewer.scene),
+            hasSurroundings: model.parts.member.includes(SURROUNDINGS_INDEX),
+          });
       } catch (error) {
         if (opening === command)
           report({ type: 'error', code: error.code ?? 'failed', message: error.message });
