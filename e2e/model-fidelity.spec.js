@@ -40,6 +40,6 @@ for (const { name, skip, load } of TEST_MODELS) {
 }
 
 test('The comparison notices a picture with too little in it', async ({ page }) => {
-  await showModel(page, await TEST_MODELS[1].load());
+  await showModel(page, await TEST_MODELS[0].load());
   expect(await shareDiffering(page, { detail: 'moving' })).toBeGreaterThan(0.02);
 });

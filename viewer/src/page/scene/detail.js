@@ -7,6 +7,7 @@ export const REST_PIXELS = 2;
 
 const DEPTH_RATIO_TO_SPLIT = 1.7;
 const PARTS_TO_TRIM = 1500;
+const FEW_PARTS = 2000;
 const MOST_PARTS = 30_000;
 
 /** Cells come in steps, so that a mesh serves a range of distances. In motion the steps are wider. */
@@ -22,7 +23,9 @@ export const cellFor = (view, box, pixels) =>
  * The runs of parts in view, nearest first, each with the cell size to draw it at.
  * With `full`, nothing is too small.
  */
-export function chooseDetail(scene, view, { pixels, full }, section) {
+export function chooseDetail(scene, view, { pixels: asked, full }, section) {
+  // In a small model each detail is a larger share of the picture, and costs little.
+  const pixels = scene.parts.count < FEW_PARTS ? asked * 0.6 : asked;
   const chosen = [];
   const tooSmall = (longest, box) => !full && longest < cellFor(view, box, pixels) * CELLS_TO_SHOW;
 

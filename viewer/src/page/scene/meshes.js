@@ -16,15 +16,29 @@ const NONE = [];
 /** 0xffff restarts a primitive in WebGL 2, so it cannot name a vertex. */
 export const indexArrayFor = (vertexCount) => (vertexCount < 0xffff ? Uint16Array : Uint32Array);
 
+function widestEdge({ positions, edges: edgesOf }, longAxis) {
+  const edges = edgesOf();
+  let widest = NONE;
+  let most = -Infinity;
+  for (let i = 0; i < edges.length; i += 2) {
+    const run = (axis) =>
+      Math.abs(positions[edges[i] * 3 + (axis % 3)] - positions[edges[i + 1] * 3 + (axis % 3)]);
+    const across = run(longAxis + 1) + run(longAxis + 2) - run(longAxis);
+    if (across > most) [widest, most] = [[edges[i], edges[i + 1]], across];
+  }
+  return widest;
+}
+
 /** Places the shapes of some parts, simplified unless `full`, into one mesh with three runs of indices. */
 export function expandMeshes(scene, list, cell, full) {
   const { parts, shapes, rotations } = scene;
   const formOf = scene.formsAt(full ? 0 : cell);
   function edgesOf(part, form) {
-    const { width, thickness } = shapes[parts.shape[part]];
-    // Seen edge-on, a member that is one plate shows by its edges alone.
-    const isSheet = thickness < cell * 0.7 && width >= cell * CELLS_FOR_MESH && scene.isMain(part);
-    return width >= cell * CELLS_FOR_EDGES || isSheet ? form.edges() : NONE;
+    const { width, thickness, longAxis } = shapes[parts.shape[part]];
+    if (width >= cell * CELLS_FOR_EDGES) return form.edges();
+    if (width < cell * CELLS_FOR_MESH || !scene.isMain(part)) return NONE;
+    // Seen edge-on a plate shows by its edges alone, and so does a thin-walled section seen end-on.
+    return thickness < cell * 0.7 ? form.edges() : (form.endEdge ??= widestEdge(form, longAxis));
   }
 
   let vertexCount = 0;
