@@ -35,7 +35,7 @@ export async function openPlatform(api, settings, clock) {
   });
   // Dropped like a lost signal, so that devices come back by themselves.
   api.addHook('preClose', async () => void live.io.engine.close());
-  if (!database.embedded) api.addHook('onClose', relayLiveEvents(live.io, { ...settings, database, log }));
+  if (!database.embedded) api.addHook('onClose', relayLiveEvents(live.io, { ...settings, log }));
 
   const transactions = transactionRunner({ database, clock, live, jobs, log });
   const services = { settings, clock, database, jobs, live, files, ...transactions };

@@ -2,27 +2,24 @@ import { sql } from 'kysely';
 import { MEMBER_COLUMNS } from '#rules/production/feed.js';
 import { figuresOf } from '#rules/production/figures.js';
 import { REACHED_ON } from '#rules/production/stages.js';
+import { jsonValue } from '#platform/database/json.js';
 import { unavailable } from '#platform/refusals.js';
 import { whoOf } from './plans.js';
 import { checkProject } from './projectLock.js';
 import { readProject } from './projects.js';
 
-function valueOf(name) {
-  if (name.endsWith('At')) return sql`iso(${sql.ref(name)})`;
-  return name.endsWith('Kg') ? sql`${sql.ref(name)}::float8` : sql.ref(name);
-}
 const arrayOf = (value, rows) => sql`coalesce(to_json(array_agg(${value}) filter (where ${rows})), '[]')`;
 const objectOf = (names, value) =>
   sql`json_build_object(${sql.join(names.map((name) => sql`${sql.lit(name)}, ${value(name)}`))})`;
 
-const memberColumns = objectOf(MEMBER_COLUMNS, (name) => arrayOf(valueOf(name), sql`retired_at is null`));
+const memberColumns = objectOf(MEMBER_COLUMNS, (name) => arrayOf(jsonValue(name), sql`retired_at is null`));
 const shipmentObject = objectOf(
   ['id', 'projectId', 'loadNo', 'date', 'truckNo', 'destination', 'capacityKg', 'status'].concat(
     'departedAt',
     'deliveredAt',
     'flagged',
   ),
-  valueOf,
+  jsonValue,
 );
 
 /** What changed after version `since`, as JSON text. The members are never parsed on their way through. */

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { jsonRow, pageText } from '#platform/database/json.js';
 import { pageOf } from '#platform/database/paging.js';
 import { unavailable } from '#platform/refusals.js';
 import { memberSchema } from '#rules/production/answers.js';
@@ -8,10 +9,15 @@ import { whoOf } from './plans.js';
 import { checkProject } from './projectLock.js';
 
 const COLUMNS = Object.keys(memberSchema.shape);
+const asJson = jsonRow(COLUMNS);
 
 /** Members that are not retired, narrowed by the filters of the list routes. */
-export function membersWhere(ctx, { projectId, stage, phase, shipmentId, held, late, mark, q }) {
-  let query = ctx.db.selectFrom('members').select(COLUMNS).where('retiredAt', 'is', null);
+export function membersWhere(
+  ctx,
+  { projectId, stage, phase, shipmentId, held, late, mark, q },
+  selection = COLUMNS,
+) {
+  let query = ctx.db.selectFrom('members').select(selection).where('retiredAt', 'is', null);
   for (const [name, value] of Object.entries({ projectId, stage, phase, shipmentId, held })) {
     if (value !== undefined) query = query.where(name, '=', value);
   }
@@ -25,9 +31,11 @@ export function membersWhere(ctx, { projectId, stage, phase, shipmentId, held, l
 
 export const inMarkOrder = (query) => query.orderBy('orderKey').orderBy('serial').execute();
 
-export function listMembers(ctx, projectId, query) {
+/** As JSON text. */
+export async function listMembers(ctx, projectId, query) {
   checkProject(ctx, projectId);
-  return pageOf(membersWhere(ctx, { ...query, projectId }), query, ['orderKey', 'serial']);
+  const members = membersWhere(ctx, { ...query, projectId }, asJson);
+  return pageText(await pageOf(members, query, ['orderKey', 'serial']));
 }
 
 /** Across the caller's projects that are not archived. */

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { jsonRow } from '#platform/database/json.js';
 import { pageOf } from '#platform/database/paging.js';
 import { againstRule, invalidField, unavailable } from '#platform/refusals.js';
 import { daysLateOf } from '#rules/production/figures.js';
@@ -7,23 +8,24 @@ import { audit } from '../accounts/audit.js';
 import { isAmong, whoOf } from './plans.js';
 import { lockProject } from './projectLock.js';
 
-const COLUMNS = [
+const asJson = jsonRow([
   ...['id', 'code', 'name', 'client', 'partnerCompanyIds', 'archivedAt', 'version'],
   ...['modelFileKey', 'modelBytes', 'modelRevision'],
   ...['memberTotal', 'stageCounts', 'stageWeightsKg', 'totalWeightKg', 'heldCount', 'nextShipDate'],
-];
+]);
 
-const withFigures = (project, today) => ({
-  ...project,
-  memberShipped: project.stageCounts.shipped,
-  progress: progressOf(project.stageCounts.shipped, project.memberTotal),
-  daysLate: daysLateOf(project.nextShipDate, today),
-});
+function withFigures({ json }, today) {
+  const project = JSON.parse(json);
+  project.memberShipped = project.stageCounts.shipped;
+  project.progress = progressOf(project.memberShipped, project.memberTotal);
+  project.daysLate = daysLateOf(project.nextShipDate, today);
+  return project;
+}
 
 export async function readProject(ctx, projectId) {
   const project = await ctx.db
     .selectFrom('projects')
-    .select(COLUMNS)
+    .select(asJson)
     .where('id', '=', projectId)
     .executeTakeFirst();
   if (!project) throw unavailable();
@@ -33,7 +35,7 @@ export async function readProject(ctx, projectId) {
 export async function listProjects(ctx, { q, archived, ...page }) {
   let query = ctx.db
     .selectFrom('projects')
-    .select(COLUMNS)
+    .select(asJson)
     .where('archivedAt', archived ? 'is not' : 'is', null);
   if (q) query = query.where(sql`strpos(lower(concat_ws(' ', code, name, client)), lower(${q})) > 0`);
   const { items, nextCursor } = await pageOf(query, page, ['code', 'id']);

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { lockFolder } from '../folderLock.js';
+import { Connection } from './Connection.js';
 import { embeddedEngine } from './embedded.js';
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
@@ -19,31 +20,6 @@ const parsers = {
 };
 const types = { getTypeParser: (oid, format) => parsers[oid] ?? pg.types.getTypeParser(oid, format) };
 
-const MOST_PREPARED = 600;
-const MOST_PREPARED_VALUES = 40;
-let preparedCount = 0;
-
-/** Planning a query under row-level security often costs more than running it, so plans are kept. */
-class PreparingClient extends pg.Client {
-  #names = new Map();
-  #lost;
-
-  constructor(options) {
-    super(options);
-    this.on('error', (error) => (this.#lost ??= error));
-  }
-
-  query(text, values, callback) {
-    // The rollback that follows a lost connection then reports the cause, such as a full disk.
-    if (this.#lost) return Promise.reject(this.#lost);
-    if (!Array.isArray(values) || values.length === 0) return super.query(text, values, callback);
-    if (!this.#names.has(text) && this.#names.size < MOST_PREPARED && values.length <= MOST_PREPARED_VALUES) {
-      this.#names.set(text, `s${preparedCount++}`);
-    }
-    return super.query({ name: this.#names.get(text), text, values }, callback);
-  }
-}
-
 /** PostgreSQL when `databaseUrl` is set, else the embedded engine. `db` owns the tables and sees every row. */
 export function connectDatabase({ databaseUrl, dataDir, inMemory }, log) {
   const unlock = databaseUrl ? undefined : lockFolder(dataDir);
@@ -51,9 +27,14 @@ export function connectDatabase({ databaseUrl, dataDir, inMemory }, log) {
     ? undefined
     : embeddedEngine(inMemory ?? { folder: join(dataDir, 'database') });
   const pool = new pg.Pool({
-    Client: PreparingClient,
+    Client: Connection,
     types,
-    ...(embedded?.poolOptions ?? { connectionString: databaseUrl, max: 10, options: '-c jit=off' }),
+    ...(embedded?.poolOptions ?? {
+      connectionString: databaseUrl,
+      max: 10,
+      pipeline: true,
+      options: '-c jit=off',
+    }),
   });
   pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
 

@@ -18,7 +18,9 @@ function readCursor(cursor, length) {
 export async function pageOf(query, { limit, cursor }, by, direction = 'asc') {
   const keys = by.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
   // As text, which keeps the microseconds that a JavaScript date would lose.
-  let page = query.select(sql`array[${sql.join(keys.map((key) => sql`(${key})::text`))}]`.as('pageKey'));
+  let page = query.select(
+    sql`json_build_array(${sql.join(keys.map((key) => sql`(${key})::text`))})::text`.as('pageKey'),
+  );
   for (const key of keys) page = page.orderBy(key, direction);
   if (cursor) {
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
@@ -28,6 +30,6 @@ export async function pageOf(query, { limit, cursor }, by, direction = 'asc') {
   const last = rows.length > limit && rows[limit - 1].pageKey;
   return {
     items: rows.slice(0, limit).map(({ pageKey, ...item }) => item),
-    nextCursor: last ? Buffer.from(JSON.stringify(last)).toString('base64url') : null,
+    nextCursor: last ? Buffer.from(last).toString('base64url') : null,
   };
 }

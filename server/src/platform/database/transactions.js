@@ -7,42 +7,45 @@ const useRole = (db, role) => sql`select set_config('role', ${role}, true)`.exec
 
 /** Runs use cases, each in one transaction with a `ctx`. docs/server.md lists what `ctx` holds. */
 export function transactionRunner({ database, clock, live, jobs, log }) {
-  async function run(enter, work) {
+  async function run(enter, work, { readOnly } = {}) {
     const committed = [];
-    const result = await database.db.transaction().execute(async (db) => {
-      let role = 'none';
-      const ctx = {
-        db,
-        now: clock.now(),
-        afterCommit: (effect) => committed.push(effect),
-        async become(userId, sessionId = null) {
-          role = APP_ROLE;
-          const { rows } = await sql`
+    const transaction = database.db.transaction();
+    const result = await (readOnly ? transaction.setAccessMode('read only') : transaction).execute(
+      async (db) => {
+        let role = 'none';
+        const ctx = {
+          db,
+          now: clock.now(),
+          afterCommit: (effect) => committed.push(effect),
+          async become(userId, sessionId = null) {
+            role = APP_ROLE;
+            const { rows } = await sql`
             select person, set_config('role', ${role}, true)
             from begin_request(${userId}, ${sessionId}, ${ctx.now}) as person`.execute(db);
-          if (!rows[0].person) throw notSignedIn('signed_out', 'Sign in again.');
-          ctx.user = { ...rows[0].person, sessionId };
-        },
-        reloadUser: () => ctx.elevated(() => ctx.become(ctx.user.id, ctx.user.sessionId)),
-        async elevated(step) {
-          const before = role;
-          if (before === 'none') return step();
-          await useRole(db, (role = 'none'));
-          try {
-            return await step();
-          } finally {
-            // 25P02: the step already failed the transaction, and its error is the one to report.
-            await useRole(db, (role = before)).catch((error) => {
-              if (error.code !== '25P02') throw error;
-            });
-          }
-        },
-      };
-      ctx.live = live.afterCommit(ctx);
-      ctx.jobs = jobs.within(ctx);
-      await enter(ctx);
-      return work(ctx);
-    });
+            if (!rows[0].person) throw notSignedIn('signed_out', 'Sign in again.');
+            ctx.user = { ...rows[0].person, sessionId };
+          },
+          reloadUser: () => ctx.elevated(() => ctx.become(ctx.user.id, ctx.user.sessionId)),
+          async elevated(step) {
+            const before = role;
+            if (before === 'none') return step();
+            await useRole(db, (role = 'none'));
+            try {
+              return await step();
+            } finally {
+              // 25P02: the step already failed the transaction, and its error is the one to report.
+              await useRole(db, (role = before)).catch((error) => {
+                if (error.code !== '25P02') throw error;
+              });
+            }
+          },
+        };
+        ctx.live = live.afterCommit(ctx);
+        ctx.jobs = jobs.within(ctx);
+        await enter(ctx);
+        return work(ctx);
+      },
+    );
     for (const effect of committed) {
       // The write stands, so a failed side effect must not turn its answer into an error.
       await (async () => effect())().catch((error) => log.error({ err: error }, 'after commit'));
@@ -51,7 +54,8 @@ export function transactionRunner({ database, clock, live, jobs, log }) {
   }
 
   return {
-    asUser: ({ userId, sessionId }, work) => run((ctx) => ctx.become(userId, sessionId), work),
+    asUser: ({ userId, sessionId }, work, options) =>
+      run((ctx) => ctx.become(userId, sessionId), work, options),
     asSystem: (work) => run((ctx) => sql`select set_clock(${ctx.now})`.execute(ctx.db), work),
   };
 }

@@ -31,10 +31,14 @@ export function guardRoutes(api) {
 
     route.handler = async (request, reply) => {
       const asCaller = (work) =>
-        api.asUser(request.identity, (ctx) => {
-          checkRequest(request, (request.user = ctx.user));
-          return work(ctx);
-        });
+        api.asUser(
+          request.identity,
+          (ctx) => {
+            checkRequest(request, (request.user = ctx.user));
+            return work(ctx);
+          },
+          { readOnly: request.method === 'GET' && !config.slow },
+        );
       request.transact = (work) => asCaller((ctx) => onlyOnce(ctx, request, reply, () => work(ctx)));
 
       if (!config.upload && !config.slow) {
