@@ -149,6 +149,40 @@ test('a lock is lifted, a password reset and an account disabled from the screen
   await expectAccessible(office);
 });
 
+test('a staff list is previewed, mended and imported', async ({ page, company }) => {
+  async function pick(name, lines) {
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, name).click();
+    await (
+      await chooser
+    ).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
+  }
+  const lines = [
+    'ID,Name,Department,Access',
+    '007,Shop foreman,Production,Approver',
+    '008,Inspector,Quality,QC',
+  ];
+  await signIn(page, company.admin, '/people');
+  await button(page, 'Add people').click();
+  await button(page, /^Import a staff list/).click();
+
+  await pick('Choose a file', [...lines, '007,Crane driver,Yard,']);
+  await expect(text(page, /007 is also on line 2/)).toBeVisible();
+  await expect(button(page, 'Import')).toBeDisabled();
+  await expectAccessible(page);
+  await pick('Choose another file', lines);
+  await expect(button(page, 'Import')).toBeEnabled();
+  await expectAccessible(page);
+  await button(page, 'Import').click();
+  await expect(text(page, '2 added, 0 updated')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Download unused codes').click();
+  expect((await download).suggestedFilename()).toBe('one-time-codes.xlsx');
+  await button(page, 'Back').click();
+  await expect(button(page, /Shop foreman.*007.*Approver.*No password yet/)).toBeVisible();
+});
+
 test('an expired sign-in returns to Sign-in, and then to the form with its draft', async ({
   page,
   company,

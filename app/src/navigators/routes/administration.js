@@ -61,6 +61,12 @@ export default [
     load: () => import('../../screens/accounts/EditPersonScreen'),
   },
   {
+    name: 'StaffImport',
+    path: 'import-staff',
+    roles: companyAdmins,
+    load: () => import('../../screens/accounts/StaffImportScreen'),
+  },
+  {
     name: 'ProjectAccess',
     path: 'project-access',
     roles: admins,
