@@ -1,6 +1,6 @@
 import { formatFingerprint } from '#rules/model/fingerprint.js';
 import { areaVectors } from './solid.js';
-import { lengthOf, scaled, subtract, transformPoints } from './transforms.js';
+import { dot, lengthOf, scaled, subtract, transformPoints } from './transforms.js';
 
 // Faces nearer to parallel than this count as one, and slivers have no direction to trust.
 const MIN_SINE = 0.02;
@@ -104,20 +104,21 @@ export function fingerprintOf(solids) {
   }
   const mean = scaled(sum, 1 / count);
   const spread = (a, b) => products[a * 3 + b] / count - mean[a] * mean[b];
-  const variances = eigenvalues(
-    spread(0, 0),
-    spread(1, 1),
-    spread(2, 2),
-    spread(0, 1),
-    spread(0, 2),
-    spread(1, 2),
+  const rows = [0, 1, 2].map((a) => [0, 1, 2].map((b) => spread(Math.min(a, b), Math.max(a, b))));
+  const variances = eigenvalues(rows);
+  const offset = subtract(mean, scaled(surface, 1 / totalArea));
+  // The part of the offset that runs across a long piece, which the whole would drown.
+  const trace = rows[0][0] + rows[1][1] + rows[2][2];
+  const across = subtract(
+    offset,
+    rows.map((row) => dot(row, offset) / trace),
   );
-  const offset = lengthOf(subtract(mean, scaled(surface, 1 / totalArea)));
-  return formatFingerprint(count, [...variances.map((value) => Math.sqrt(Math.max(value, 0))), offset]);
+  const radii = variances.map((value) => Math.sqrt(Math.max(value, 0)));
+  return formatFingerprint(count, [...radii, lengthOf(offset), lengthOf(across)]);
 }
 
 /** Of a symmetric 3 × 3 matrix, largest first. */
-function eigenvalues(xx, yy, zz, xy, xz, yz) {
+function eigenvalues([[xx, xy, xz], [, yy, yz], [, , zz]]) {
   const mean = (xx + yy + zz) / 3;
   const [a, b, c] = [xx - mean, yy - mean, zz - mean];
   const radius = Math.sqrt((a * a + b * b + c * c + 2 * (xy * xy + xz * xz + yz * yz)) / 6);
