@@ -40,6 +40,8 @@ for (const { name, skip, load } of TEST_MODELS) {
 }
 
 test('The comparison notices a picture with too little in it', async ({ page }) => {
-  await showModel(page, await TEST_MODELS[0].load());
+  const viewer = await showModel(page, await TEST_MODELS[1].load());
+  await viewer.send({ type: 'frame', serials: [1] });
+  await viewer.settle();
   expect(await shareDiffering(page, { detail: 'moving' })).toBeGreaterThan(0.02);
 });

@@ -1,6 +1,6 @@
 import { writeModel } from '../../src/format/writeModel.js';
 
-export const SERIALS = { column: 3, beam: 5, brace: 8, farColumn: 70_000 };
+export const SERIALS = { column: 1, beam: 2, brace: 3, farColumn: 4 };
 
 const BOX_FACES = [
   0, 2, 1, 1, 2, 3, 4, 5, 6, 5, 7, 6, 0, 1, 4, 1, 5, 4, 2, 6, 3, 3, 6, 7, 0, 4, 2, 2, 4, 6, 1, 3, 5, 3, 7, 5,

@@ -8,6 +8,9 @@ import { Chip } from '../Chip';
 import { ChipBar } from '../ChipBar';
 import { loadName, phaseName } from '../production/memberTexts';
 
+// "Load 14" and its count must not read as one number.
+const withCount = (label, count) => [label, formatNumber(count)].join(/\d$/.test(label) ? ' · ' : ' ');
+
 function focusName({ title, filter = {} }, count, shipments, t) {
   const { mark, phase, shipmentId } = filter;
   const members = t('members.count', { count });
@@ -25,7 +28,7 @@ export function Legend({ legend, view, undrawnCount, onUndrawn }) {
       {legend.map(({ key, label, color, count, chosen }) => (
         <Chip
           key={String(key)}
-          label={`${label} ${formatNumber(count)}`}
+          label={withCount(label, count)}
           dotColor={color}
           selected={chosen}
           onPress={() => view.toggleGroup(key)}

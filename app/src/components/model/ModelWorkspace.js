@@ -81,7 +81,7 @@ export function ModelWorkspace({ store, params }) {
         onShown={setContents}
         onBadFile={file.repair}
       >
-        <View style={styles.top}>
+        <View testID="model-controls" style={styles.top}>
           {file.isOutdated && (
             <NewerModel file={file} revision={store.project.modelRevision} style={styles.banner} />
           )}

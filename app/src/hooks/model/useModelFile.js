@@ -14,10 +14,12 @@ export function useModelFile({ id, modelFileKey, modelRevision, modelBytes }) {
   const { online } = useConnection();
   const latest = useRef(0);
   const repaired = useRef(null);
+  const agreed = useRef(false);
 
   const load = useCallback(
     async ({ update = false, anyway = false } = {}) => {
       const turn = ++latest.current;
+      agreed.current ||= anyway;
       const tell = (changes) =>
         turn === latest.current && setState((now) => ({ ...now, ...IDLE, ...changes }));
       const project = { id, modelFileKey, modelRevision, modelBytes };
@@ -54,7 +56,7 @@ export function useModelFile({ id, modelFileKey, modelRevision, modelBytes }) {
     repaired.current = model.key;
     setState({ ...IDLE, model: null, error: hopeless ? fault : null });
     await discardModel(id, model);
-    if (!hopeless) await load({ update: true });
+    if (!hopeless) await load({ update: true, anyway: agreed.current });
   }
 
   return {
