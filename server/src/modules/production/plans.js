@@ -3,6 +3,7 @@ import { againstRule, forbidden, unavailable } from '#platform/refusals.js';
 import { dateIn } from '#rules/common/dates.js';
 import { rankOf } from '#rules/production/stages.js';
 import { idsOf } from '#rules/production/steps.js';
+import { auditOverride } from './overrides.js';
 
 const MESSAGES = {
   reason_required: 'Going back needs a reason.',
@@ -90,5 +91,6 @@ export async function carryOut(ctx, project, { steps, refusal }, who) {
       .where(isAmong(idsOf(members)))
       .execute();
     if (line) await recordLine(ctx, project, members, line, who);
+    if (line) await auditOverride(ctx, project, members, line);
   }
 }
