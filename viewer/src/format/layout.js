@@ -22,6 +22,8 @@
 export const MAGIC = [0x53, 0x54, 0x4c, 0x4d];
 export const VERSION = 1;
 export const HEADER_BYTES = 9;
+/** The body's streams of numbers, in order. */
+export const STREAMS = ['counts', 'indices', 'codes', 'values', 'parts'];
 
 /** Serials of real members start at 1. */
 export const CONTEXT_SERIAL = 0;

@@ -5,10 +5,12 @@ import {
   MAX_TRIANGLES,
   ModelFormatError,
   STEPS_PER_METRE,
+  STREAMS,
   VERSION,
   damaged,
 } from './layout.js';
 import { unpackRotation } from './rotation.js';
+import { readShapes } from './shapes.js';
 import { VarintReader, checkIndex } from './varints.js';
 
 // Deflate cannot shrink anything further than this.
@@ -26,13 +28,14 @@ export async function readModel(file) {
   const origin = [0, 8, 16].map((at) => view.getFloat64(at, true));
   if (!origin.every(Number.isFinite)) throw damaged('its origin is not a position');
 
-  const input = new VarintReader(body, 24);
+  const streams = splitStreams(body);
+  const shapes = readShapes(streams);
+  const input = streams.parts;
   const serials = new Uint32Array(input.count(1));
   for (let i = 0, serial = 0; i < serials.length; i++) serials[i] = serial += input.signed();
-  const shapes = readShapes(input);
   const rotations = readRotations(input);
   const parts = readParts(input, serials.length, shapes.length, rotations.length / 9);
-  if (input.remaining > 0) throw damaged('it goes on past its end');
+  if (STREAMS.some((name) => streams[name].remaining > 0)) throw damaged('it goes on past its end');
 
   let triangles = 0;
   for (let i = 0; i < parts.count; i++) triangles += shapes[parts.shape[i]].indices.length / 3;
@@ -75,19 +78,14 @@ async function inflateBody(bytes) {
   return body;
 }
 
-function readShapes(input) {
-  return Array.from({ length: input.count(2) }, () => {
-    const vertexCount = input.count(3);
-    const positions = new Float32Array(vertexCount * 3);
-    const indices = new (vertexCount > 0xffff ? Uint32Array : Uint16Array)(input.count(3) * 3);
-    const last = [0, 0, 0];
-    for (let i = 0; i < positions.length; i++)
-      positions[i] = (last[i % 3] += input.signed()) / STEPS_PER_METRE;
-    for (let i = 0, index = 0; i < indices.length; i++) {
-      indices[i] = checkIndex((index += input.signed()), vertexCount);
-    }
-    return { positions, indices };
-  });
+function splitStreams(body) {
+  const table = new VarintReader(body, 24);
+  const lengths = STREAMS.map(() => table.unsigned());
+  if (lengths.reduce((sum, length) => sum + length) !== table.remaining) throw damaged('its size is wrong');
+  let end = table.offset;
+  return Object.fromEntries(
+    STREAMS.map((name, n) => [name, new VarintReader(body.subarray(end, (end += lengths[n])))]),
+  );
 }
 
 function readRotations(input) {

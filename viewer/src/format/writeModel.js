@@ -7,9 +7,11 @@ import {
   MAX_TRIANGLES,
   ModelFormatError,
   STEPS_PER_METRE,
+  STREAMS,
   VERSION,
 } from './layout.js';
 import { packRotation } from './rotation.js';
+import { writeShapes } from './shapes.js';
 import { VarintWriter } from './varints.js';
 
 const toGrid = (metres) => Math.round(metres * STEPS_PER_METRE);
@@ -20,15 +22,17 @@ const toGrid = (metres) => Math.round(metres * STEPS_PER_METRE);
  * @returns {Buffer}
  */
 export function writeModel({ origin, serials, shapes, rotations, parts }, { quick = false } = {}) {
-  const out = new VarintWriter();
-  out.unsigned(serials.length);
-  serials.forEach((serial, index) => out.signed(serial - (serials[index - 1] ?? 0)));
+  const out = Object.fromEntries(STREAMS.map((name) => [name, new VarintWriter()]));
   writeShapes(out, shapes);
-  out.unsigned(rotations.length / 9);
-  for (let at = 0; at < rotations.length; at += 9) packRotation(rotations, at).forEach((n) => out.signed(n));
-  writeParts(out, parts);
+  out.parts.unsigned(serials.length);
+  serials.forEach((serial, index) => out.parts.signed(serial - (serials[index - 1] ?? 0)));
+  writeRotations(out.parts, rotations);
+  writeParts(out.parts, parts);
 
-  const body = Buffer.concat([Buffer.alloc(24), out.bytes]);
+  const lengths = new VarintWriter();
+  const streams = Object.values(out).map(({ bytes }) => bytes);
+  for (const { length } of streams) lengths.unsigned(length);
+  const body = Buffer.concat([Buffer.alloc(24), lengths.bytes, ...streams]);
   origin.forEach((value, axis) => body.writeDoubleLE(value, axis * 8));
   let triangles = 0;
   for (let i = 0; i < parts.count; i++) triangles += shapes[parts.shape[i]].indices.length / 3;
@@ -42,13 +46,13 @@ export function writeModel({ origin, serials, shapes, rotations, parts }, { quic
   return Buffer.concat([header, gzipSync(body, { level: quick ? 1 : 9 })]);
 }
 
-function writeShapes(out, shapes) {
-  out.unsigned(shapes.length);
-  for (const { positions, indices } of shapes) {
-    out.unsigned(positions.length / 3);
-    out.unsigned(indices.length / 3);
-    positions.forEach((value, i) => out.signed(toGrid(value) - toGrid(positions[i - 3] ?? 0)));
-    indices.forEach((index, i) => out.signed(index - (indices[i - 1] ?? 0)));
+function writeRotations(out, rotations) {
+  out.unsigned(rotations.length / 9);
+  for (let at = 0; at < rotations.length; at += 9) {
+    const quaternion = packRotation(rotations, at);
+    // Its length does not matter, so the low bits that all four leave empty are dropped.
+    const bits = quaternion.reduce((all, value) => all | value);
+    for (const value of quaternion) out.signed(value / (bits & -bits));
   }
 }
 
