@@ -76,6 +76,11 @@ test('weight is the sum of the parts, else the assembly’s own figure, else an 
     assembly([assembly([{ size, sets: kg('80.') }], own), { size, sets: kg('82.') }]),
     { size },
     { size, material: 'Concrete C30/37' },
+    assembly([
+      { size, sets: own },
+      { size, sets: own },
+    ]),
+    { size, sets: kg('80.'), parts: [{ type: 'IFCDISCRETEACCESSORY', size, sets: kg('79.') }] },
   ]);
   assert.deepEqual(weights(members), [
     [161, false],
@@ -84,6 +89,8 @@ test('weight is the sum of the parts, else the assembly’s own figure, else an 
     [162, false],
     [78.5, true],
     [24, true],
+    [150, false],
+    [159, false],
   ]);
 });
 

@@ -1,6 +1,5 @@
 import { fork } from 'node:child_process';
 import { ModelError } from './errors.js';
-import { awaitResult } from './threads/awaitResult.js';
 
 const MB = 1024 * 1024;
 
@@ -14,27 +13,39 @@ export const MODEL_LIMITS = { bytes: 500 * MB, members: 100_000, memoryBytes: 30
 export async function convertModel({ path, choices, onProgress, signal, limits: overrides }) {
   signal?.throwIfAborted();
   const limits = { ...MODEL_LIMITS, ...overrides };
-  const child = fork(new URL('./threads/converterProcess.js', import.meta.url), {
+  const child = fork(new URL('./process/converter.js', import.meta.url), {
     serialization: 'advanced',
-    execArgv: [],
+    execArgv: ['--max-old-space-size=3072', '--min-semi-space-size=16', '--max-semi-space-size=64'],
     // The converter reads files from outside the company, and needs none of the server's secrets.
     env: {},
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
-  const deadline = new AbortController();
-  const minutes = Math.ceil(limits.ms / 60_000);
-  const timer = setTimeout(() => deadline.abort(new ModelError('out-of-time', { minutes })), limits.ms);
+  let timer;
+  let abort;
   try {
-    child.send({ path, choices, limits });
-    const stop = AbortSignal.any([deadline.signal, signal].filter(Boolean));
-    return await awaitResult(child, { signal: stop, onProgress, explainEnd });
+    return await new Promise((resolve, reject) => {
+      const minutes = Math.ceil(limits.ms / 60_000);
+      timer = setTimeout(() => reject(new ModelError('out-of-time', { minutes })), limits.ms);
+      abort = () => reject(signal.reason);
+      signal?.addEventListener('abort', abort);
+      child.on('message', ({ progress, result, refusal, fault }) => {
+        if (refusal) reject(new ModelError(...refusal));
+        else if (fault) reject(new Error(fault));
+        else if (result) resolve(result);
+        else onProgress?.(progress);
+      });
+      child.on('error', reject);
+      child.on('exit', (code, killedBy) => reject(explainEnd(killedBy ?? code)));
+      child.send({ path, choices, limits });
+    });
   } finally {
     clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
     child.kill('SIGKILL');
   }
 }
 
-// The system kills a process that it has no memory for, and V8 aborts one.
+// The watchdog or the system kills a process that takes too much memory, and V8 aborts one.
 const explainEnd = (cause) =>
   ['SIGKILL', 'SIGABRT'].includes(cause)
     ? new ModelError('out-of-memory')

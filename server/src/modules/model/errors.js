@@ -26,10 +26,3 @@ export class ModelError extends Error {
     this.params = params;
   }
 }
-
-/** An error loses its class between threads and processes, so it travels as plain data. */
-export const packError = (error) =>
-  error instanceof ModelError ? { code: error.code, params: error.params } : { stack: error.stack };
-
-export const unpackError = ({ code, params, stack }) =>
-  code ? new ModelError(code, params) : new Error(stack);

@@ -10,6 +10,11 @@ export const REACH_METRES = 20_000;
 // the half keeps noise from sending equal solids different ways.
 const toSteps = (metres) => Math.floor(metres * STEPS_PER_METRE + 0.507);
 
+function hasSameAxes(a, b) {
+  for (let i = 0; i < 6; i++) if (a[i] !== b[i]) return false;
+  return true;
+}
+
 /** Collects parts into a model, keeping each shape and each rotation once. */
 export class ModelBuilder {
   #origin;
@@ -18,6 +23,7 @@ export class ModelBuilder {
   #coarseness = [];
   #rotations = [];
   #rotationByKey = new Map();
+  #rotationsOfShape = [];
   #parts = { member: [], shape: [], rotation: [], position: [] };
 
   /** @param {number[]} origin  In whole metres, so that all models share one grid. */
@@ -45,6 +51,10 @@ export class ModelBuilder {
   /** The rotation of a transform, as exact as this shape needs it. */
   addRotation(transform, shape) {
     const step = this.#coarseness[shape];
+    // Most parts of a shape stand as one of a few others do, and comparing is quicker than packing.
+    const known = (this.#rotationsOfShape[shape] ??= []);
+    const same = known.find((other) => hasSameAxes(other.transform, transform));
+    if (same) return same.rotation;
     const [x, y, z, w] = packRotation(transform).map((value) => Math.round(value / step) * step);
     const key = `${x},${y},${z},${w}`;
     let rotation = this.#rotationByKey.get(key);
@@ -53,6 +63,7 @@ export class ModelBuilder {
       this.#rotationByKey.set(key, rotation);
       unpackRotation(x, y, z, w, this.#rotations, this.#rotations.length);
     }
+    if (known.length < 32) known.push({ transform, rotation });
     return rotation;
   }
 

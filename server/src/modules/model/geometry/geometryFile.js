@@ -1,4 +1,4 @@
-import { ModelFormatError } from '#viewer/format/layout.js';
+import { HEADER_BYTES, ModelFormatError } from '#viewer/format/layout.js';
 import { readModel } from '#viewer/format/readModel.js';
 import { writeModel } from '#viewer/format/writeModel.js';
 import { ModelError } from '../errors.js';
@@ -21,6 +21,10 @@ export function writeGeometry(model, globalIds) {
   length.writeUInt32LE(file.length);
   return Buffer.concat([length, file, Buffer.from(JSON.stringify(globalIds))]);
 }
+
+/** The model's header ends with this figure. */
+export const unpackedBytes = (bytes) =>
+  new DataView(bytes.buffer, bytes.byteOffset).getUint32(HEADER_BYTES, true);
 
 export async function readGeometry(bytes) {
   const geometry = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);

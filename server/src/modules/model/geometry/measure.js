@@ -1,6 +1,6 @@
 import { formatFingerprint } from '#rules/model/fingerprint.js';
 import { areaVectors } from './solid.js';
-import { dot, lengthOf, scaled, subtract, transformPoints } from './transforms.js';
+import { dot, lengthOf, scaled, subtract } from './transforms.js';
 
 // Faces nearer to parallel than this count as one, and slivers have no direction to trust.
 const MIN_SINE = 0.02;
@@ -84,7 +84,8 @@ export function fingerprintOf(solids) {
   let totalArea = 0;
   for (const { solid, transform } of solids) {
     const { corners, centre, area } = measure(solid);
-    const m = transform.map((value, i) => (i < 9 ? value : value - start[i - 9]));
+    const m = transform.slice();
+    for (let axis = 0; axis < 3; axis++) m[9 + axis] -= start[axis];
     for (let i = 0; i < corners.length; i += 3, count++) {
       const x = m[0] * corners[i] + m[3] * corners[i + 1] + m[6] * corners[i + 2] + m[9];
       const y = m[1] * corners[i] + m[4] * corners[i + 1] + m[7] * corners[i + 2] + m[10];
@@ -99,7 +100,10 @@ export function fingerprintOf(solids) {
       products[5] += y * z;
       products[8] += z * z;
     }
-    transformPoints(m, centre).forEach((value, axis) => (surface[axis] += value * area));
+    for (let axis = 0; axis < 3; axis++) {
+      surface[axis] +=
+        area * (m[axis] * centre[0] + m[3 + axis] * centre[1] + m[6 + axis] * centre[2] + m[9 + axis]);
+    }
     totalArea += area;
   }
   const mean = scaled(sum, 1 / count);

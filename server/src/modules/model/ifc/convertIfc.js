@@ -129,6 +129,8 @@ function surveyMember(member, drawing, described) {
   const parts = rest
     .filter((_, index) => member.parts[index].hasBody || !groups.has(member.parts[index]))
     .sort((a, b) => b.bulk - a.bulk);
+  // A beam that has a shape and also carries fittings is its own main part.
+  const isOwnPart = member.kind !== 'assembly' && member.hasBody && parts.length > 0;
   const all = solids.flat();
   return {
     globalId: member.globalId,
@@ -138,8 +140,8 @@ function surveyMember(member, drawing, described) {
     centre: all.length > 0 ? centreOf(box).map(toMillimetre) : null,
     fingerprint: all.length > 0 ? fingerprintOf(all) : null,
     missingParts: pieces.filter((piece, index) => piece.hasBody && solids[index].length === 0).length,
-    own,
-    parts,
+    own: isOwnPart ? { sets: [], material: null, volume: 0 } : own,
+    parts: isOwnPart ? [own, ...parts] : parts,
   };
 }
 

@@ -9,6 +9,15 @@ const ELEMENT_TYPES = new Set(
 );
 const MAX_CRASHES = 25;
 
+async function start() {
+  const api = new WebIfc.IfcAPI();
+  await api.Init();
+  return api;
+}
+
+// Its WebAssembly compiles in the background while the file is being read.
+let started = start();
+
 export const isElementType = (name) => ELEMENT_TYPES.has(WebIfc[name]);
 
 /** The name under which web-ifc knows a file's schema. */
@@ -29,8 +38,8 @@ export async function buildMeshes(file, ids, { metres, onMesh, onProgress }) {
   for (let crashes = 0; next < ids.length; crashes++) {
     if (crashes > MAX_CRASHES)
       throw new ModelError('damaged', { detail: 'too many of its shapes cannot be built' });
-    const api = new WebIfc.IfcAPI();
-    await api.Init();
+    const api = await (started ?? start());
+    started = null;
     api.SetLogLevel(WebIfc.LogLevel.LOG_LEVEL_OFF);
     const model = api.OpenModel(file, { TAPE_SIZE: Math.min(2 ** 26, file.length * 2 + 2 ** 16) });
     if (model < 0) throw new ModelError('damaged', { detail: 'its shapes cannot be read' });

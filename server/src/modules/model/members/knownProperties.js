@@ -1,5 +1,8 @@
 const TEKLA = /tekla/i;
 const NOT_TEKLA = /^(?!.*tekla)/i;
+/** The weight of a whole member, which some exporters repeat on each of its parts. */
+export const WHOLE_WEIGHT =
+  /\.(Assembly\/Cast unit weight|Assembly[ _]?weight|Gewicht Baugruppe|Member_(Net_)?Weight|Total[ _]?weight)$/i;
 
 /**
  * Where exporters put each field, best first. A key is "Set.Property", and "Element" is the set of an
@@ -23,7 +26,7 @@ const KNOWN = {
   ],
   profile: [
     /^Tekla Common\.Profile$|^Baugruppe\.Hauptteil$|^Profil\.Profil$/i,
-    /^(?!.*InternalData).*\.(Profile?|Profile[ _]?name|Profielnummer \(Profile\)|Section[ _]?(size|name)|규격)$/i,
+    /^(?!.*InternalData).*\.(Profile?|Profile[ _]?name|Profielnummer \(Profile\)|Cross_Section|Section[ _]?(size|name)|규격)$/i,
     [/^Element\.(Description|ObjectType)$/, TEKLA],
     // Tekla puts the part's mark here.
     [/^Pset_(Beam|Column|Member|Plate)Common\.Reference$/, NOT_TEKLA],
@@ -40,7 +43,7 @@ const KNOWN = {
     /\.(Weight|Gewicht|Elementgewicht|Mass[ae]?|Poids|Peso|중량|무게)( ?[([](kg|t|lbs?)[)\]])?$/i,
     /\.(Net[ _]?Weight|Weight[ _]net|Gewicht netto)$/i,
     /\.Gross[ _]?Weight$/i,
-    /\.(Assembly\/Cast unit weight|Assembly[ _]?weight|Gewicht Baugruppe|Member_Weight|Total[ _]?weight)$/i,
+    WHOLE_WEIGHT,
   ],
 };
 

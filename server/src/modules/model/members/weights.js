@@ -1,4 +1,5 @@
 import { FieldReader } from './FieldReader.js';
+import { WHOLE_WEIGHT } from './knownProperties.js';
 
 const STEEL = 7850;
 const DENSITIES = [
@@ -33,6 +34,7 @@ export class Weigher {
   #survey;
   #densities = new Map();
   #units;
+  #isWhole;
 
   constructor(survey, ranks) {
     this.#survey = survey;
@@ -43,15 +45,17 @@ export class Weigher {
     this.#units = keys.map((key, index) =>
       isMass[index] ? 1 : (UNITS[/[([](\w+)[)\]]$/.exec(key)?.[1].toLowerCase()] ?? bare),
     );
+    this.#isWhole = keys.map((key) => WHOLE_WEIGHT.test(key));
     this.#checkUnits();
   }
 
   /** @returns {{kg: number, estimated: boolean}} */
   weigh(member) {
-    const own = this.reader.find(member.own);
-    const found = member.parts.map((part) => this.reader.find(part));
+    const onParts = member.parts.map((part) => this.reader.find(part));
+    const own = this.reader.find(member.own) ?? onParts.find((one) => one && this.#isWhole[one.key]);
+    const found = onParts.map((one) => (one && !this.#isWhole[one.key] ? one : null));
     const everyPartHasOne = found.length > 0 && found.every(Boolean);
-    // Some templates repeat the assembly's figure on each of its parts.
+    // The person's choice wins when it is a figure for the assembly, and not one for each part.
     const isOnlyOwn = (one) => one?.key !== own.key || one.value === own.value;
     const ownIsChosen = own?.rank === 0 && found.every(isOnlyOwn);
     const stated = everyPartHasOne && !ownIsChosen ? found : own && [own];
@@ -83,15 +87,15 @@ export class Weigher {
   /** Exporters declare grams and write kilograms, or write tonnes or pounds unnamed. The volume shows it. */
   #checkUnits() {
     const ratios = new Map();
-    const compare = (piece, estimate) => {
-      const found = estimate > 0 && this.reader.find(piece);
-      if (!found) return;
-      if (!ratios.has(found.key)) ratios.set(found.key, []);
-      ratios.get(found.key).push(estimate / this.#kilograms(found));
-    };
     for (const { own, parts } of this.#survey.members) {
-      for (const part of parts) compare(part, this.#estimate(part));
-      compare(own, parts.reduce((sum, part) => sum + this.#estimate(part), 0) || this.#estimate(own));
+      const whole = parts.reduce((sum, part) => sum + this.#estimate(part), 0) || this.#estimate(own);
+      for (const piece of [own, ...parts]) {
+        const found = this.reader.find(piece);
+        const estimate = found && (piece === own || this.#isWhole[found.key] ? whole : this.#estimate(piece));
+        if (!estimate) continue;
+        if (!ratios.has(found.key)) ratios.set(found.key, []);
+        ratios.get(found.key).push(estimate / this.#kilograms(found));
+      }
     }
     for (const [key, list] of ratios) {
       const median = Float64Array.from(list).sort()[list.length >> 1];
