@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { cellText, unitNamed, wordKey } from './cells.js';
 
 export const LINES_SEARCHED = 100;
@@ -69,7 +70,8 @@ function stacked(upper, lower) {
 }
 
 /** Tells one layout of list from another, so that choices made for it can be used again. */
-export const signatureOf = (headings) => headings.map(wordKey).join('|').replace(/\|+$/, '');
+export const signatureOf = (headings) =>
+  createHash('sha256').update(headings.map(wordKey).join('|').replace(/\|+$/, '')).digest('base64url');
 
 /**
  * The likeliest heading row among a sheet's first rows, as `{line, firstDataRow, headings, found, score}`.

@@ -1,0 +1,19 @@
+import { sendWorkbook } from '#platform/tables/sendWorkbook.js';
+import { VIEW_ROLES } from '#rules/production/roles.js';
+import { routesOf } from '../describe.js';
+import { readProject } from '../projects.js';
+import { memberSheets, shipmentSheets } from './exportSheets.js';
+
+export default async function exportRoutes(api) {
+  for (const [name, sheetsOf] of Object.entries({ members: memberSheets, shipments: shipmentSheets })) {
+    routesOf(api)(
+      'GET',
+      `/projects/:id/${name}.xlsx`,
+      { roles: VIEW_ROLES, slow: true, summary: `Export a project's ${name} as a workbook` },
+      async ({ params, transact }, reply) => {
+        const { code } = await transact((ctx) => readProject(ctx, params.id));
+        return sendWorkbook(reply, `${code} ${name}.xlsx`, await sheetsOf(transact, params.id));
+      },
+    );
+  }
+}
