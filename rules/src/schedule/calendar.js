@@ -15,3 +15,20 @@ export const calendarItemSchema = z.object({
 });
 
 export const eventLink = ({ id, occurrence }) => `/events/${id}${occurrence ? `/${occurrence}` : ''}`;
+
+export function eventItem(event) {
+  const { title, start, end, allDay, reminderMinutes, place, rrule, audience } = event;
+  const link = eventLink(event);
+  const layer = event.dayOff ? 'daysOff' : 'events';
+  return {
+    key: link,
+    layer,
+    title,
+    start,
+    end,
+    allDay,
+    link,
+    reminderMinutes,
+    details: { place, rrule, audience },
+  };
+}

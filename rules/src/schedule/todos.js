@@ -59,7 +59,7 @@ export const todoSchema = todoStateSchema
   .omit({ deleted: true, stamps: true })
   .extend({ ownerId: id, updatedAt: instant });
 
-const BLANK = {
+export const BLANK_TODO = {
   notes: '',
   due: null,
   time: null,
@@ -74,7 +74,7 @@ const BLANK = {
 };
 
 export const newTodo = (todoId, fields, now) => ({
-  ...BLANK,
+  ...BLANK_TODO,
   ...fields,
   id: todoId,
   doneAt: fields.done ? now.toISOString() : null,

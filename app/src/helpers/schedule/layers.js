@@ -36,6 +36,12 @@ export const LAYERS = {
         status !== 'planned' && i18next.t(`schedule.truckStatus.${status}`),
       ),
   },
+  leave: {
+    tone: 'painted',
+    screen: 'Approvals',
+    lead: 'schedule.leave',
+    line: ({ days }) => days === 0.5 && i18next.t('schedule.halfDay'),
+  },
   todos: { tone: 'accent' },
 };
 

@@ -1,3 +1,4 @@
+import { weekdayOf } from '@portal/rules/schedule/days.js';
 import { readRule, WEEKDAYS } from '@portal/rules/schedule/repeatRule.js';
 import i18next from 'i18next';
 import { formatDate, formatDay, formatLongDate, formatTime, joinParts } from '../format';
@@ -14,12 +15,12 @@ export const everyText = (unit, count = 1) =>
   count > 1 ? t(`schedule.everySeveral.${unit}`, { number: count }) : t(`schedule.every.${unit}`);
 
 /** "the last Friday" from "-1FR", or undefined if there are no words for it. */
-export function nthWeekdayText(byDay) {
+function nthWeekdayText(byDay) {
   const [, nth, code] = /^\+?(-1|[1-5])(\w\w)$/.exec(byDay) ?? [];
   return nth && t(`schedule.nth.${nth === '-1' ? 'last' : nth}`, { weekday: weekdayName(code) });
 }
 
-function daysText({ FREQ, BYDAY, BYMONTHDAY, BYSETPOS }) {
+export function daysText({ FREQ, BYDAY, BYMONTHDAY, BYSETPOS }) {
   if (BYSETPOS) return nthWeekdayText(`${BYSETPOS}${BYDAY}`);
   if (BYDAY && /\d/.test(BYDAY)) return nthWeekdayText(BYDAY);
   if (BYDAY)
@@ -70,4 +71,11 @@ export function whenText(event) {
   return { days, hours: event.allDay ? t('schedule.allDay') : hours };
 }
 
-export const dueText = ({ due, time }) => due && [formatDay(due), time].filter(Boolean).join(' ');
+/** Today 15:00, or Fri 8 Jan: the weekday shows that a typed "fri" was understood. */
+export function dueText({ due, time }) {
+  if (!due) return null;
+  const isNamed = formatDay(due) !== formatDate(due);
+  const weekday = weekdayName(WEEKDAYS[weekdayOf(due)], 'short');
+  const day = isNamed ? formatDay(due) : t('schedule.withWeekday', { weekday, date: formatDate(due) });
+  return time ? `${day} ${time}` : day;
+}

@@ -11,7 +11,7 @@ import { onTopic } from '../../sync/topics';
 const MONTHS = { queryKey: ['events', 'month'] };
 const HIDDEN = 'schedule/hiddenLayers';
 // Layers other than events change under their own topics. A truck being loaded changes with every scan.
-const LAYER_TOPICS = ['projects', 'shipments', 'approvals'];
+const LAYER_TOPICS = ['projects'];
 const SETTLE_MS = 1000;
 
 function combine(months) {

@@ -15,6 +15,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { formatDay } from '../../helpers/format';
 import { useMember, useMembersWrite } from '../../hooks/production/useMembers';
+import { useMakeTodo } from '../../hooks/schedule/useMakeTodo';
 import { showError } from '../../libs/toast';
 
 // Each opens its screen with `{projectId, memberId}`, and shows only to people who have that screen.
@@ -73,9 +74,11 @@ export default function MemberScreen({ route }) {
   const abilities = useProjectAbilities(project);
   const can = isCurrent ? abilities : {};
   const { actionsFor, sheets } = useMemberActions(store);
+  const makeTodo = useMakeTodo({ path: `/members/${member?.id}`, label: member && pieceName(member) });
   const menu = [
     ...useScreenLinks([can.manageProduction && EDIT], params),
     ...(isCurrent ? actionsFor([member]) : []),
+    ...(member ? [makeTodo] : []),
   ];
   const hasButtons = can.writeField && (member.stage !== 'shipped' || can.liftHolds);
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { calendarItemSchema } from '#rules/schedule/calendar.js';
+import { calendarItemSchema, eventItem } from '#rules/schedule/calendar.js';
 import { occurrenceSchema } from '#rules/schedule/events.js';
-import { eventItem } from './calendar/eventLayer.js';
 import { otherItems } from './calendar/layers.js';
 import { listOccurrences } from './events/readEvents.js';
 import { countOpenTodos } from './todos/todos.js';

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
+import { dateIn } from '#rules/common/dates.js';
 import { DAY_MS } from '#rules/schedule/days.js';
 
 const offsetAt = (ms, zone) =>
@@ -32,8 +33,6 @@ export function clockAt(instant, zone) {
   const ms = new Date(instant).getTime();
   return new Date(ms + (steadyOffset(ms, zone) || offsetAt(ms, zone))).toISOString().slice(0, 19);
 }
-
-export const dateIn = (instant, zone) => clockAt(instant, zone).slice(0, 10);
 
 /** When a zone's clock reads `clock`, in milliseconds. A time that a clock change skips moves forward. */
 export function instantAt(clock, zone) {

@@ -1,9 +1,10 @@
 import { leaveLayer } from '../../approvals/leaveLayer.js';
 import { eventLayer } from './eventLayer.js';
+import { truckLayer } from './truckLayer.js';
 
 // A layer is `(ctx, {from, to, timeZone, limit})`, and gives up to `limit` items of calendarItemSchema.
 // The app draws each item's `layer` by its entry in helpers/schedule/layers.js.
-const OTHER_LAYERS = [leaveLayer];
+const OTHER_LAYERS = [leaveLayer, truckLayer];
 
 export async function otherItems(ctx, range) {
   const items = [];

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { unavailable } from '#platform/refusals.js';
+import { dateIn } from '#rules/common/dates.js';
 import { addDays, datesFrom, earlierOf, laterOf } from '#rules/schedule/days.js';
-import { clockAt, dateIn, todayFor } from '../zones.js';
+import { clockAt, todayFor } from '../zones.js';
 import { findOccurrence, inOrder, nearestOccurrence, occurrencesIn, orderKey } from './occurrences.js';
 import { checkZone } from './settleEvent.js';
 

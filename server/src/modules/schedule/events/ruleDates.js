@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { RRuleTemporal } from 'rrule-temporal';
+import { dateIn } from '#rules/common/dates.js';
 import {
   addDays,
   addMonths,
@@ -10,7 +11,7 @@ import {
   lastOfMonth,
 } from '#rules/schedule/days.js';
 import { asUntil, readRule, RuleFault, untilDate, writeRule } from '#rules/schedule/repeatRule.js';
-import { clockAt, dateIn } from '../zones.js';
+import { clockAt } from '../zones.js';
 
 // A rule repeats at most daily, so it is followed on plain dates and the time of day is added afterwards.
 

@@ -1,12 +1,13 @@
 import ICAL from 'ical.js';
 import { z } from 'zod';
+import { dateIn } from '#rules/common/dates.js';
 import { addDays, laterOf } from '#rules/schedule/days.js';
 import { calendarDate, LONGEST, LONGEST_REMINDER_MINUTES } from '#rules/schedule/events.js';
 import { OWN_FIELDS } from '../events/editSeries.js';
 import { timesOn } from '../events/occurrences.js';
 import { isRuleDate } from '../events/ruleDates.js';
 import { BLANK_EVENT, settleEvent } from '../events/settleEvent.js';
-import { clockAt, dateIn, instantAt } from '../zones.js';
+import { clockAt, instantAt } from '../zones.js';
 
 // `file` is {zoneOf, floatingZone, utcZone, dayOff}. A fault is thrown as an Error, and the caller names the event.
 
