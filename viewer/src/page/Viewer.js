@@ -131,7 +131,8 @@ export class Viewer {
     if (!this.scene || !this.renderer || this.renderer.gl.isContextLost()) return;
     const { scene, view, looks, section, theme } = this;
     this.renderer.draw({ scene, view, looks, section, theme, detail });
-    this.framesDrawn++;
+    // Showing it any sooner would make the page wait for the driver, to present nothing.
+    if (this.framesDrawn++ === 0) this.canvas.style.display = '';
   }
 
   #reportPose() {

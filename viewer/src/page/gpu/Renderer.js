@@ -2,9 +2,12 @@ import { createProgramInfo, setUniforms } from 'twgl.js';
 import { LAYER } from '../../protocol.js';
 import { LOOKS_WIDTH, channelsOf } from '../Looks.js';
 import { REST_PIXELS, chooseDetail } from '../scene/detail.js';
+import { MESH_LAYOUT } from '../scene/meshes.js';
+import { RIBBON_LAYOUT } from '../scene/ribbons.js';
 import { MeshCache } from './MeshCache.js';
 import { Outline } from './Outline.js';
 import { shaderSources } from './shaders.js';
+import { upload } from './upload.js';
 
 const HAZE = 0.3;
 const GHOST_WASH = 0.94;
@@ -34,7 +37,24 @@ export class Renderer {
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, gl.NEAREST);
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MAG_FILTER, gl.NEAREST);
     gl.enable(gl.POLYGON_OFFSET_FILL);
-    this.#program('lit');
+    this.#warmUp();
+  }
+
+  /** Drivers finish compiling at a program's first draw. An empty draw lets them do it while the model loads. */
+  #warmUp() {
+    const { gl } = this;
+    // Asking about a program waits for the driver, so all are made before it is given work.
+    for (const kind of ['lit', 'flat', 'ribbon']) this.#program(kind);
+    this.#uploadLooks(new Uint8Array(LOOKS_WIDTH * 4));
+    const empty = (runs, layout) =>
+      upload(gl, { vertices: new Uint8Array(layout.stride), indices: new Uint16Array(5), runs }, layout);
+    const uploads = [empty({ triangles: 3, edges: 2 }, MESH_LAYOUT), empty({ ribbons: 3 }, RIBBON_LAYOUT)];
+    this.#drawLayer(
+      uploads.map(({ runs }) => runs),
+      { looks: this.#texture, layer: LAYER.solid },
+    );
+    gl.flush();
+    uploads.forEach((uploaded) => uploaded.dispose());
   }
 
   draw({ scene, view, looks, section, theme, detail }) {
@@ -80,8 +100,13 @@ export class Renderer {
     }
     if (looks.version === this.#looksVersion) return;
     this.#looksVersion = looks.version;
-    const rows = looks.texels.length / 4 / LOOKS_WIDTH;
-    gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA8, LOOKS_WIDTH, rows, 0, gl.RGBA, gl.UNSIGNED_BYTE, looks.texels);
+    this.#uploadLooks(looks.texels);
+  }
+
+  #uploadLooks(texels) {
+    const { gl } = this;
+    const rows = texels.length / 4 / LOOKS_WIDTH;
+    gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA8, LOOKS_WIDTH, rows, 0, gl.RGBA, gl.UNSIGNED_BYTE, texels);
   }
 
   #drawLayer(meshes, uniforms) {
