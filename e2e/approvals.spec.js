@@ -1,0 +1,98 @@
+import { addDays } from '#rules/schedule/days.js';
+import { expect, signIn, test } from './kit/fixtures.js';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function startRequest(page, type) {
+  await button(page, 'New approval').click();
+  await button(page, type).click();
+}
+
+async function addApprover(page, { name }) {
+  await button(page, 'Add approver').click();
+  await page.getByRole('dialog').getByText(name).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function confirmed(page, action) {
+  await button(page, action).click();
+  await page.getByRole('dialog').getByRole('button', { name: action }).click();
+}
+
+async function leaveOffice(company) {
+  const lead = await company.addPerson({ name: 'Team lead', roles: ['approval.admin'] });
+  const welder = await company.addPerson({ name: 'Welder', roles: ['approval.use'] });
+  await company.admin.put(`/leave-balances/${welder.id}/2030`, { granted: 2 });
+  return { lead, welder };
+}
+
+test('Acceptance check 4: Approval routing', async ({ company, page, newDevice }) => {
+  const lead = await company.addPerson({ name: 'Team lead', roles: ['approval.admin'] });
+  const manager = await company.addPerson({ name: 'Plant manager', roles: ['approval.admin'] });
+  const [leadPhone, managerPhone] = [await newDevice(), await newDevice()];
+  await signIn(managerPhone, manager, '/alerts');
+
+  await signIn(page, company.admin, '/approvals');
+  await startRequest(page, 'Material request');
+  await page.getByLabel('Title').fill('Bolts for bay B');
+  await page.getByLabel('Name', { exact: true }).fill('Bolts');
+  await page.getByLabel('Quantity').fill('0');
+  await page.getByLabel('Unit').fill('sets');
+  await page.getByLabel('Needed by').fill(addDays(new Date().toISOString(), 7));
+  await addApprover(page, lead);
+  await addApprover(page, manager);
+  await button(page, 'Submit').click();
+  await expect(page.getByText('Enter more than 0.')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('Your unsaved draft is back.')).toBeVisible();
+  await page.getByLabel('Quantity').fill('120');
+  await button(page, 'Submit').click();
+  await expect(page.getByText('120 sets')).toBeVisible();
+
+  await signIn(leadPhone, lead, '/approvals');
+  await leadPhone.getByText('Bolts for bay B').click();
+  await confirmed(leadPhone, 'Approve');
+
+  await managerPhone.getByText('Admin asks for your approval').first().click();
+  await expect(managerPhone.getByText('Pending', { exact: true })).toHaveCount(2);
+  await expect(button(managerPhone, 'Reject')).toBeDisabled();
+  await managerPhone.getByLabel('Comment').fill('We have these in stock');
+  await confirmed(managerPhone, 'Reject');
+  await expect(page.getByText('We have these in stock')).toBeVisible();
+});
+
+test('Acceptance check 5: Leave balance', async ({ company, page }) => {
+  const { lead, welder } = await leaveOffice(company);
+  await signIn(page, welder, '/approvals');
+  await startRequest(page, 'Leave');
+  await page.getByLabel('First day').fill('2030-04-05');
+  await page.getByLabel('Last day').fill('2030-04-09');
+  await expect(page.getByText('3 working days')).toBeVisible();
+  await addApprover(page, lead);
+  await button(page, 'Submit').click();
+  await expect(page.getByText('Not enough leave for 2030: 3 asked, 2 remaining.')).toBeVisible();
+
+  await page.getByLabel('Last day').fill('2030-04-08');
+  await button(page, 'Submit').click();
+  await expect(button(page, 'Withdraw')).toBeVisible();
+});
+
+test('Acceptance check 6: Withdraw', async ({ company, page, newDevice }) => {
+  const { lead, welder } = await leaveOffice(company);
+  const fields = { startDate: '2030-04-05', endDate: '2030-04-05' };
+  const { id } = await welder.post('/approvals', {
+    type: 'leave',
+    title: 'A day off',
+    fields,
+    approverIds: [lead.id],
+  });
+  const leadPhone = await newDevice();
+  await signIn(leadPhone, lead, '/approvals');
+  await expect(leadPhone.getByText('A day off')).toBeVisible();
+
+  await signIn(page, welder, `/approvals/${id}`);
+  await confirmed(page, 'Withdraw');
+  await expect(page.getByText('Withdrawn', { exact: true })).toBeVisible();
+  await expect(leadPhone.getByText('No approvals waiting')).toBeVisible();
+});
