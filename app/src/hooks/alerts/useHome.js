@@ -7,9 +7,9 @@ import { coalesce } from '../../helpers/concurrency';
 import { systemAlerts } from '../../libs/systemAlerts';
 import { onTopic, refreshTopic } from '../../sync/topics';
 
-// The first two feed badges that show on other screens too. The rest matter only while Home is in view.
-const BADGE_TOPICS = ['notices', 'notifications'];
-const CARD_TOPICS = ['events', 'todos', 'projects', 'leave'];
+// The first feed badges that show on other screens too. The rest matter only while Home is in view.
+const BADGE_TOPICS = ['approvals', 'notices', 'notifications'];
+const CARD_TOPICS = ['lessons', 'events', 'todos', 'projects', 'leave'];
 
 const deviceToday = () => dayjs().format('YYYY-MM-DD');
 const HOME = {

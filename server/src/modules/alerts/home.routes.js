@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { dateIn } from '#rules/common/dates.js';
 import { plainDate } from '#rules/common/fields.js';
 import { approvalsForHome } from '../approvals/home.js';
+import { lessonsForHome } from '../lessons/progress.js';
 import { noticesForHome } from '../notices/home.js';
 import { projectsForHome } from '../production/home.js';
 import { scheduleForHome } from '../schedule/home.js';
@@ -21,12 +22,9 @@ const frame = {
 };
 
 // Each area gives `{fields, read(ctx, {today, timeZone})}`.
-const PARTS = [frame, approvalsForHome, noticesForHome, scheduleForHome, projectsForHome];
+const PARTS = [frame, approvalsForHome, noticesForHome, scheduleForHome, projectsForHome, lessonsForHome];
 
-// Figures that the API promises, for areas that have no part above.
-const NONE = { streak: 0 };
-
-const homeSchema = z.object(Object.assign({ streak: z.int() }, ...PARTS.map((part) => part.fields)));
+const homeSchema = z.object(Object.assign({}, ...PARTS.map((part) => part.fields)));
 
 export default async function homeRoutes(api) {
   api.get(
@@ -43,7 +41,7 @@ export default async function homeRoutes(api) {
       // A phone that names its zone oddly must still get its Home.
       const timeZone = query.timeZone && isZone(query.timeZone) ? query.timeZone : ctx.user.timeZone;
       const today = query.today ?? dateIn(ctx.now, timeZone);
-      const home = { ...NONE };
+      const home = {};
       for (const part of PARTS) Object.assign(home, await part.read(ctx, { today, timeZone }));
       return home;
     },

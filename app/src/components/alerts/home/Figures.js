@@ -1,4 +1,4 @@
-import { ListChecks, Megaphone } from 'lucide-react-native';
+import { Flame, ListChecks, Megaphone, Stamp } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../helpers/format';
 import { useScreens } from '../../../hooks/useScreens';
@@ -8,6 +8,14 @@ import { Inline } from '../../Inline';
 
 // One line for each card. It shows for those who have its `screen`.
 const FIGURES = [
+  {
+    field: 'pendingApprovals',
+    icon: Stamp,
+    tone: 'accent',
+    label: 'approvals.title',
+    screen: 'Approvals',
+    link: '/approvals',
+  },
   {
     field: 'openTodos',
     icon: ListChecks,
@@ -23,6 +31,14 @@ const FIGURES = [
     label: 'home.unread',
     screen: 'Notices',
     link: '/notices',
+  },
+  {
+    field: 'streak',
+    icon: Flame,
+    tone: 'success',
+    label: 'lessons.streakLabel',
+    screen: 'Lesson',
+    link: '/daily-english',
   },
 ];
 
