@@ -2,7 +2,7 @@ import { api } from './client';
 
 export const membersApi = {
   read: (id) => api.get(`/members/${id}`),
-  search: (q, limit) => api.get('/members', { q, limit }),
+  search: (query) => api.get('/members', query),
   add: (projectId, member, options) => api.post(`/projects/${projectId}/members`, member, options),
   change: (id, changes, options) => api.patch(`/members/${id}`, changes, options),
   plan: (projectId, plan, options) => api.post(`/projects/${projectId}/members/plan`, plan, options),

@@ -40,8 +40,8 @@ export function listenLive({ catchUp, checkAccess }) {
     const events = [...arrived.values()];
     arrived.clear();
     if (stopped) return;
-    const refreshed = Promise.all(events.map((event) => refreshTopic(event)));
-    await Promise.all([pause(BURST_MS), Promise.race([refreshed, pause(10 * BURST_MS)])]);
+    events.forEach((event) => refreshTopic(event));
+    await pause(BURST_MS);
   });
 
   socket.on('connect', () => {

@@ -14,24 +14,28 @@ export function onTopic(topic, listener) {
 /** Stored alerts, as they arrive. */
 export const alertArrived = createSignal();
 
-const canRefetch = (query) => query.isActive() || (query.options.queryFn && query.meta?.persist !== false);
+async function refreshQuery(query, offScreen) {
+  // A fetch under way may have been answered before the change. It is left to finish, because on a
+  // slow line a stream of changes would cancel every fetch and nothing would ever arrive.
+  if (query.state.fetchStatus === 'fetching') await query.promise?.catch(() => {});
+  query.invalidate();
+  const isKept = query.options.queryFn && query.meta?.persist !== false && !query.isDisabled();
+  if (query.isActive() || (offScreen && isKept)) await query.fetch();
+}
 
 /**
  * Refreshes the queries whose key starts with the topic, and tells its listeners. `topic` is a name or
  * `{topic, ...details}`. `offScreen` also fetches what is not shown now, for use without a signal later.
+ * Resolves to false if a fetch or a listener got no answer.
  */
 export async function refreshTopic(topic, { offScreen = false } = {}) {
   const details = typeof topic === 'string' ? { topic } : topic;
-  const queryKey = [details.topic];
-  // A first fetch that is still under way may have been answered before the change.
-  await queryClient.cancelQueries({ queryKey }, { revert: true });
-  await queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-  await Promise.allSettled([
-    queryClient.refetchQueries(
-      offScreen ? { queryKey, predicate: canRefetch } : { queryKey, type: 'active' },
-    ),
+  const queries = queryClient.getQueryCache().findAll({ queryKey: [details.topic] });
+  const outcomes = await Promise.allSettled([
+    ...queries.map((query) => refreshQuery(query, offScreen)),
     announcements.emit(details),
   ]);
+  return !outcomes.some(({ reason }) => reason?.code === 'network');
 }
 
 export async function refreshEverything() {

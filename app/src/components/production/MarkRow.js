@@ -17,7 +17,9 @@ export function markProgress({ stageCounts, memberTotal }) {
 /** All `pieces` of one mark as one row. `place` names their project. */
 export function MarkRow({ pieces, place, selected, onSelect, onPress }) {
   const { t } = useTranslation();
-  const [{ mark, profile }] = pieces;
+  const [{ mark, profile, pieceCount }] = pieces;
+  // A search may bring only some pieces of a mark, and those say nothing about the rest.
+  const isWhole = pieces.length === pieceCount;
   const totals = totalsOf(pieces);
   const tick = onSelect && (
     <TickBox label={t('members.select', { name: mark })} checked={selected} onChange={onSelect} />
@@ -25,13 +27,17 @@ export function MarkRow({ pieces, place, selected, onSelect, onPress }) {
   return (
     <Row
       title={mark}
-      subtitle={joinParts(markProgress(totals), place ?? profile)}
+      subtitle={joinParts(
+        isWhole ? markProgress(totals) : t('members.count', { count: pieceCount }),
+        profile,
+      )}
       before={tick}
       onPress={onPress}
-      end={<StageBar counts={totals.stageCounts} height={8} style={styles.bar} />}
+      end={isWhole && <StageBar counts={totals.stageCounts} height={8} style={styles.bar} />}
       chevron
     >
-      {totals.heldCount > 0 && (
+      {Boolean(place) && <Text variant="caption">{place}</Text>}
+      {isWhole && totals.heldCount > 0 && (
         <Text variant="small" color="danger">
           {t('members.countOnHold', { count: totals.heldCount })}
         </Text>

@@ -96,17 +96,15 @@ export function MarkSheet({ store, mark, onShowPieces, onClose }) {
           <StagePill key={each} stage={each} label={`${t(`stages.${each}`)} ${stageCounts[each]}`} />
         ))}
       </Inline>
-      {stage && (
-        <>
-          <Segments
-            label={t('members.fields.stage')}
-            options={stages.map((each) => ({ value: each, label: t(`stages.${each}`) }))}
-            value={stage}
-            onChange={setChosen}
-          />
-          <CountPicker typed={typed} most={most} onChange={setTyped} />
-        </>
+      {stages.length > 1 && (
+        <Segments
+          label={t('members.fields.stage')}
+          options={stages.map((each) => ({ value: each, label: t(`stages.${each}`) }))}
+          value={stage}
+          onChange={setChosen}
+        />
       )}
+      {stage && <CountPicker typed={typed} most={most} onChange={setTyped} />}
       {!pieces[0].interchangeable && <Text variant="caption">{t('members.notInterchangeable')}</Text>}
     </Sheet>
   );

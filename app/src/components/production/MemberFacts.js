@@ -42,7 +42,9 @@ export function MemberFacts({ member }) {
             {pieceName(member)}
           </Text>
           {member.stageAt && (
-            <Text variant="caption">{t('members.since', { when: formatDateTime(member.stageAt) })}</Text>
+            <Text variant="caption">
+              {joinParts(t(`stages.${member.stage}`), formatDateTime(member.stageAt))}
+            </Text>
           )}
         </View>
         <StagePill stage={member.stage} />

@@ -32,7 +32,8 @@ export function lineTitle(line) {
   );
 }
 
-export function lineTone({ kind, stage }) {
+export function lineTone({ kind, stage, details }) {
+  if (details?.status === 'departed' || details?.status === 'delivered') return 'shipped';
   return stage ?? { held: 'danger', retired: 'danger', lifted: 'success' }[kind] ?? 'neutral';
 }
 

@@ -44,13 +44,21 @@ async function searchDevice(search) {
   return { items, deviceOnly: true };
 }
 
+async function searchServer(q) {
+  const all = await membersApi.search({ q, limit: MOST_PIECES });
+  if (!all.nextCursor) return all;
+  // Hundreds of drawings and profiles may match before the very mark that was typed.
+  const leading = await membersApi.search({ q, leading: true, limit: MOST_PIECES });
+  return {
+    items: [...new Map([...leading.items, ...all.items].map((member) => [member.id, member])).values()],
+  };
+}
+
 async function searchEverywhere(search) {
-  const fromServer = () =>
-    membersApi.search(search, MOST_PIECES).catch((error) => {
-      if (error.code !== 'network') throw error;
-      return searchDevice(search);
-    });
-  const { items, deviceOnly } = await (isOnline() ? fromServer() : searchDevice(search));
+  const orDevice = (error) => (error.code === 'network' ? searchDevice(search) : Promise.reject(error));
+  const { items, deviceOnly } = await (isOnline()
+    ? searchServer(search).catch(orDevice)
+    : searchDevice(search));
   const key = searchKey(search);
   const rankOf = ([{ mark }]) => Number(searchKey(mark) !== key) + Number(!searchKey(mark).startsWith(key));
   const marks = groupsOf(items, (member) => `${member.projectId} ${member.mark}`);

@@ -1,17 +1,29 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { projectsApi } from '../../api/projectsApi';
-import { showsIn } from '../../sync/production/projectStore';
+import { keptProjects, showsIn } from '../../sync/production/projectStore';
 import { refreshUser } from '../../sync/session';
 import { useDirectWrite } from '../useDirectWrite';
 import { usePagedList } from '../usePagedList';
 import { useProjectStore } from './useProjectStore';
 
+/** With no signal and no stored list, the projects kept on the device must still be within reach. */
+async function listProjects(archived, { client, queryKey }) {
+  try {
+    return await projectsApi.list(archived);
+  } catch (error) {
+    if (error.code !== 'network' || client.getQueryData(queryKey)) throw error;
+    const kept = (await keptProjects()).filter((project) => Boolean(project.archivedAt) === archived);
+    if (kept.length === 0) throw error;
+    return kept;
+  }
+}
+
 /** All of the person's current projects, or their archived ones, as an array. */
 export function useProjects({ archived = false, enabled = true } = {}) {
   return useQuery({
     queryKey: ['projects', 'list', archived],
-    queryFn: () => projectsApi.list(archived),
+    queryFn: (context) => listProjects(archived, context),
     enabled,
   });
 }

@@ -2,7 +2,6 @@ import { coalesce } from '../../helpers/concurrency';
 import { onOtherTab, withLock } from '../../libs/otherTabs';
 import { queueLoaded } from '../../redux/slice/queueSlice';
 import { isOnline, store, watchState } from '../../redux/store';
-import { checkServer } from '../connection';
 import { refreshTopic } from '../topics';
 import { deliver } from './deliver';
 import { dropOldAnswers, queuedEntries, readEntries, removeEntry, rereadEntry } from './entryStore';
@@ -11,7 +10,7 @@ import { nextInLane } from './order';
 const LANES = ['records', 'files'];
 // No wait is longer, so a later time means that the clock was set back.
 const LONGEST_WAIT_MS = 15 * 60_000;
-const AFTER_STORAGE_ERROR_MS = 5000;
+const TRY_AGAIN_MS = 3000;
 
 let running = false;
 const timers = {};
@@ -41,17 +40,17 @@ async function retireSent() {
   const topics = new Map(
     sent.flatMap((entry) => entry.topics).map((topic) => [JSON.stringify(topic), topic]),
   );
-  await Promise.all(
+  const fresh = await Promise.all(
     [...topics.values()].map((topic) => refreshTopic(topic, { offScreen: !topic.shownOnly })),
   );
-  if (topics.size && !(await checkServer())) return;
+  if (fresh.includes(false) || !isOnline()) return wakeIn('sent', TRY_AGAIN_MS);
   for (const entry of sent) await removeEntry(entry);
 }
 
 const jobs = [
   ...LANES.map((lane) => [lane, () => withLock(`outbox-${lane}`, () => drain(lane))]),
   ['sent', retireSent],
-].map(([name, job]) => coalesce(() => job().catch(() => wakeIn(name, AFTER_STORAGE_ERROR_MS))));
+].map(([name, job]) => coalesce(() => job().catch(() => wakeIn(name, TRY_AGAIN_MS))));
 
 /** Sends whatever can go now. It runs by itself; a background task can also wait for it. */
 export async function sendWaiting() {

@@ -45,6 +45,7 @@ function createStore(projectId) {
     set({ data: viewOf(copy, queuedEntries().filter(showsIn(projectId)).filter(isNotInCopy), state.data) });
   }
 
+  /** Resolves to the error, if there was one. */
   const catchUp = coalesce(async () => {
     if (copy.closed) copy = new ProjectCopy(userId, projectId, redraw);
     // With members on screen there is nothing to wait for, and so no reason to draw them again.
@@ -57,6 +58,7 @@ function createStore(projectId) {
       if (isUnavailable(error) && currentUser()?.id === userId) await forgetProject(projectId);
       set({ error, isFetching: false });
     }
+    return state.error;
   });
 
   const store = {
@@ -64,6 +66,7 @@ function createStore(projectId) {
     redraw,
     catchUp,
     getState: () => state,
+    readProject: () => copy.ready.then(() => copy.head?.project),
     version: () => copy.head?.version ?? -1,
 
     /** The view from the device alone, or undefined if the project was never opened here. */
@@ -112,6 +115,11 @@ export function projectStore(projectId) {
   return stores.get(projectId);
 }
 
+export async function keptProjects() {
+  const projects = await Promise.all((await projectsOnDevice()).map((id) => projectStore(id).readProject()));
+  return projects.filter(Boolean);
+}
+
 /** The views of every project that has been opened on this device, one at a time. */
 export async function forEachProjectOnDevice(visit) {
   for (const projectId of await projectsOnDevice()) {
@@ -138,7 +146,8 @@ onTopic('projects', async ({ projectId, version, missed }) => {
   const behind = kept.filter(
     (id) => missed || (id === (projectId ?? id) && !(version <= projectStore(id).version())),
   );
-  await Promise.all(behind.map((id) => projectStore(id).catchUp()));
+  const [failure] = (await Promise.all(behind.map((id) => projectStore(id).catchUp()))).filter(Boolean);
+  if (failure) throw failure;
 });
 
 onAnswer(KIND_PREFIX, (answer, entry) => {

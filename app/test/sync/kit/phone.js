@@ -5,7 +5,7 @@ const running = new Set();
 afterEach(() => Promise.all([...running].map((app) => app.quit())));
 
 export async function until(check) {
-  for (const deadline = Date.now() + 40_000; Date.now() < deadline;) {
+  for (const deadline = Date.now() + 30_000; Date.now() < deadline;) {
     if (await check()) return;
     await new Promise((resolve) => setTimeout(resolve, 10));
   }
@@ -21,6 +21,9 @@ const MODULES = [
   'sync/outbox/deliver',
   'sync/outbox/outbox',
   'sync/personal',
+  'sync/production/findMembers',
+  'sync/production/memberChanges',
+  'sync/production/projectStore',
   'sync/queryClient',
   'sync/session',
 ];

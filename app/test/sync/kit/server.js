@@ -1,7 +1,17 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
 
-const COMMANDS = ['about', 'addPerson', 'call', 'takeRequests', 'passTime', 'renewEpoch', 'setFaults'];
+const COMMANDS = [
+  'about',
+  'addPerson',
+  'addProject',
+  'call',
+  'filesOf',
+  'takeRequests',
+  'passTime',
+  'renewEpoch',
+  'setFaults',
+];
 
 /** Starts the real server for this test file. See serverProcess.mjs for what it can be told. */
 export function realServer() {

@@ -1,6 +1,7 @@
 // The real server for the app's tests. It is a process of its own, since Jest cannot load it.
 import { randomUUID } from 'node:crypto';
 import { startCompany } from '../../../../server/test/kit/company.js';
+import { addProject } from '../../../../server/test/production/kit.js';
 
 const company = await startCompany();
 const people = new Map([[company.admin.id, company.admin]]);
@@ -14,7 +15,13 @@ const commands = {
     people.set(person.id, person);
     return { id: person.id, loginId: person.loginId, password: person.password };
   },
+  async addProject(members) {
+    const { id, path, ids } = await addProject(company, members);
+    return { id, path, ids };
+  },
   call: (userId, method, ...args) => people.get(userId)[method](...args),
+  filesOf: (name) =>
+    company.api.database.db.selectFrom('files').select('key').where('name', '=', name).execute(),
   takeRequests: () => requests.splice(0),
   passTime: (ms) => void company.clock.advance(ms),
   async renewEpoch() {

@@ -14,7 +14,7 @@ const asJson = jsonRow(COLUMNS);
 /** Members that are not retired, narrowed by the filters of the list routes. */
 export function membersWhere(
   ctx,
-  { projectId, stage, phase, shipmentId, held, late, mark, q },
+  { projectId, stage, phase, shipmentId, held, late, mark, q, leading },
   selection = COLUMNS,
 ) {
   let query = ctx.db.selectFrom('members').select(selection).where('retiredAt', 'is', null);
@@ -23,6 +23,7 @@ export function membersWhere(
   }
   if (mark) query = query.where('orderKey', '=', markOrderKey(mark));
   if (q) query = query.where(sql`strpos(search_text, ${searchKey(q)}) > 0`);
+  if (q && leading) query = query.where(sql`starts_with(search_text, ${searchKey(q)})`);
   if (late === undefined) return query;
   return query.where(
     sql`coalesce(stage <> 'shipped' and planned_ship_date < ${whoOf(ctx).day}, false) = ${late}`,

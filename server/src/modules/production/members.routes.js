@@ -16,6 +16,7 @@ const memberQuery = pageQuery.extend({
   q: text(200)
     .optional()
     .describe('Part of a mark, drawing or profile; case, spaces and hyphens are ignored'),
+  leading: flag.optional().describe('Only marks that start with q'),
   mark: text(200).optional(),
   stage: inputs.stage.optional(),
   phase: text(200).optional(),
