@@ -1,7 +1,11 @@
 import { REST_PIXELS } from './scene/detail.js';
 
-/** Cell sizes in device pixels for frames in motion, from the finest to the coarsest. */
-export const MOTION_PIXELS = [REST_PIXELS * 1.01, REST_PIXELS * 2, REST_PIXELS * 4];
+/** Detail for frames in motion, from the finest to the coarsest. `pixels` is the cell size. */
+export const MOTION_DETAILS = [
+  { pixels: REST_PIXELS * 1.01 },
+  { pixels: REST_PIXELS * 2 },
+  { pixels: REST_PIXELS * 4, plain: true },
+];
 const SETTLE_MS = 140;
 const SMOOTH_MS = 20;
 const SLOW_MS = 30;
@@ -51,7 +55,7 @@ export class FrameLoop {
     this.#moved = false;
     if (moving) this.#judge(now);
     else this.#lastAt = 0;
-    this.drawNow({ pixels: moving ? MOTION_PIXELS[this.#level] : REST_PIXELS });
+    this.drawNow(moving ? MOTION_DETAILS[this.#level] : { pixels: REST_PIXELS });
     if (this.rig.isAnimating) this.invalidate();
     else if (moving) this.#settleTimer = setTimeout(() => this.invalidate(), SETTLE_MS);
     else this.onRest();
@@ -63,7 +67,7 @@ export class FrameLoop {
     if (this.#intervals.length < FRAMES_TO_JUDGE) return;
     const sorted = this.#intervals.splice(0).sort((a, b) => a - b);
     if (sorted[FRAMES_TO_JUDGE / 2] > SLOW_MS)
-      this.#level = Math.min(MOTION_PIXELS.length - 1, this.#level + 1);
+      this.#level = Math.min(MOTION_DETAILS.length - 1, this.#level + 1);
     else if (sorted.at(-1) < SMOOTH_MS) this.#level = Math.max(0, this.#level - 1);
   }
 }

@@ -1,11 +1,11 @@
 import { Vector3 } from 'three/src/math/Vector3.js';
 import { pan, poseLookingAt } from './camera/pose.js';
-import { MOTION_PIXELS } from './FrameLoop.js';
+import { MOTION_DETAILS } from './FrameLoop.js';
 import { REST_PIXELS } from './scene/detail.js';
 
 const DETAILS = {
   rest: { pixels: REST_PIXELS },
-  moving: { pixels: MOTION_PIXELS.at(-1) },
+  moving: MOTION_DETAILS.at(-1),
   full: { pixels: REST_PIXELS, full: true },
 };
 

@@ -85,7 +85,7 @@ export class Renderer {
       covered = true;
       if (layer === LAYER.selected) this.#drawOutline(looks, view, theme, moving);
       const wash = [...unitColor(theme.ghost), layer === LAYER.ghost ? GHOST_WASH : 0];
-      this.#drawLayer(present, { layer, wash, ...(layer === LAYER.selected && { haze: [0, 0, 0] }) });
+      this.#drawLayer(present, { layer, wash, ...(layer === LAYER.selected && { haze: [0, 0, 0] }) }, detail);
     }
   }
 
@@ -109,7 +109,7 @@ export class Renderer {
     gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA8, LOOKS_WIDTH, rows, 0, gl.RGBA, gl.UNSIGNED_BYTE, texels);
   }
 
-  #drawLayer(meshes, uniforms) {
+  #drawLayer(meshes, uniforms, { plain } = {}) {
     const { gl } = this;
     const drawRun = (run, mode, kind, ink = NO_INK) => {
       const having = meshes.filter((mesh) => mesh[run]);
@@ -122,7 +122,7 @@ export class Renderer {
     gl.polygonOffset(1, 2);
     drawRun('triangles', gl.TRIANGLES, 'lit');
     drawRun('lines', gl.LINES, 'flat');
-    drawRun('edges', gl.LINES, 'flat', EDGE_INK);
+    if (!plain) drawRun('edges', gl.LINES, 'flat', EDGE_INK);
     drawRun('ribbons', gl.TRIANGLES, 'ribbon');
     if (!this.#cut) return;
     // The inside of a solid shows only where the plane opens it, and there it reads as the cut face.

@@ -25,7 +25,7 @@ export const cellFor = (view, box, pixels) =>
  */
 export function chooseDetail(scene, view, { pixels: asked, full }, section) {
   // In a small model each detail is a larger share of the picture, and costs little.
-  const pixels = scene.parts.count < FEW_PARTS ? asked * 0.6 : asked;
+  const pixels = asked === REST_PIXELS && scene.parts.count < FEW_PARTS ? asked * 0.6 : asked;
   const chosen = [];
   const tooSmall = (longest, box) => !full && longest < cellFor(view, box, pixels) * CELLS_TO_SHOW;
 
