@@ -187,4 +187,9 @@ test('a full cache makes room for the outbox, even for an entry larger than a va
 
   const app = await first.restart();
   expect(app.entries()[0].meta.ids).toHaveLength(3_000_000);
+
+  app.device.files.clear();
+  expect((await app.restart()).entries()).toMatchObject([
+    { status: 'refused', problem: { code: 'file_missing' } },
+  ]);
 });

@@ -34,8 +34,10 @@ export function EntryCard({ entry, blocked, dependants }) {
   const progress = useSendingProgress(entry.id);
   const { id, problem, partly, file } = entry;
   const title = titleOf(entry);
+  const someWent =
+    partly && (problem.code === 'pieces_short' || problem.details?.count < problem.details?.total);
   const state =
-    (progress !== undefined && 'sending') || (partly && 'partly') || (blocked && 'blocked') || entry.status;
+    (progress !== undefined && 'sending') || (someWent && 'partly') || (blocked && 'blocked') || entry.status;
 
   async function discard() {
     const question = {

@@ -98,5 +98,5 @@ export function MemberRelations({ store, member }) {
 const styles = StyleSheet.create({
   name: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
-  fact: { width: '50%', paddingRight: 8 },
+  fact: { flexBasis: '50%', flexGrow: 1, paddingRight: 8 },
 });

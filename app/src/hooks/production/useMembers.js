@@ -31,7 +31,10 @@ export function useMember(memberId, projectId) {
   const store = useProjectStore(record.data?.projectId ?? projectId ?? home.data);
   const member = store.byId?.(memberId) ?? record.data;
   const refetch = () => Promise.all([record.refetch(), store.refetch()]);
-  return { data: member, error: record.error, isFetching: record.isFetching, refetch, record, store };
+  // With no signal the record fails at once, while the device is still being read.
+  const lookedOnDevice = store.data || store.error || home.data === null || home.error;
+  const error = lookedOnDevice ? record.error : null;
+  return { data: member, error, isFetching: record.isFetching, refetch, record, store };
 }
 
 async function searchDevice(search) {

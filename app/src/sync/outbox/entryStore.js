@@ -24,8 +24,10 @@ async function readEntry(userId, id) {
   if (record?.format !== FORMAT) return null;
   if (!record.large) return record;
   const known = queuedEntries().find((entry) => entry.id === id);
-  const { request, meta } = known ?? JSON.parse(await fileStore.readText(contentPath(userId, id)));
-  return { ...record, request, meta };
+  const content = known ?? JSON.parse(await fileStore.readText(contentPath(userId, id)));
+  if (content?.request) return { ...record, request: content.request, meta: content.meta };
+  // Its author must hear of the loss, and the other entries must still load.
+  return { ...record, meta: {}, status: 'refused', partly: true, problem: { code: 'file_missing' } };
 }
 
 async function writeEntry(entry) {

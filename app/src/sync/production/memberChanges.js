@@ -9,14 +9,14 @@ import { answerTo, projectStore } from './projectStore';
 const UNDO_REASON = 'Undo';
 const ANSWER_WAIT = { times: 30, ms: 100 };
 
-function queue(view, kind, route, members, { body, meta, label = kind }) {
+function queue(view, kind, route, members, { body, meta }) {
   return queueChange(view, {
     kind,
     path: `/projects/${view.project.id}/${route}`,
     body,
     meta,
     label: {
-      key: `members.queued.${label}`,
+      key: `members.${members.length === 1 ? 'queuedOne' : 'queued'}.${kind}`,
       values: { count: members.length, mark: members[0].mark, stage: body.stage, project: view.project.code },
     },
   });
