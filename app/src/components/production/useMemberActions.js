@@ -7,7 +7,9 @@ import {
   CirclePause,
   CirclePlay,
   Layers,
+  QrCode,
   Trash2,
+  Truck,
 } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +18,8 @@ import { useMembersWrite } from '../../hooks/production/useMembers';
 import { useHasScreen } from '../../hooks/useScreens';
 import { showError, showToast } from '../../libs/toast';
 import { askReason } from '../dialogs';
+import { printLabels } from '../shipments/printing';
+import { isFreeToPlan, PutOnTruckSheet } from '../shipments/PutOnTruckSheet';
 import { someMembers } from './memberTexts';
 import { PlanSheet } from './PlanSheet';
 import { chooseStage, putOnHold, takeOffHold } from './stageActions';
@@ -39,6 +43,7 @@ export function useMemberActions(store, onDone) {
   const retirement = useMembersWrite(projectId, 'retire');
   const restoration = useMembersWrite(projectId, 'restore');
   const [planning, setPlanning] = useState(null);
+  const [loading, setLoading] = useState(null);
   const finish = (changed) => changed && onDone?.();
 
   async function retire(members) {
@@ -83,6 +88,17 @@ export function useMemberActions(store, onDone) {
           hint: partOf(held),
           onPress: () => takeOffHold(store, held).then(finish),
         },
+      can.manageProduction &&
+        members.some(isFreeToPlan) && {
+          icon: Truck,
+          label: t('shipments.putOnTruck'),
+          onPress: () => setLoading(members),
+        },
+      (can.writeField || can.manageProduction) && {
+        icon: QrCode,
+        label: t('shipments.print.labels'),
+        onPress: () => printLabels(store.project, members),
+      },
       hasModel && {
         icon: Box,
         label: t('members.showIn3d'),
@@ -113,6 +129,14 @@ export function useMemberActions(store, onDone) {
     <>
       {planning && (
         <PlanSheet store={store} {...planning} onDone={onDone} onClose={() => setPlanning(null)} />
+      )}
+      {loading && (
+        <PutOnTruckSheet
+          projectId={projectId}
+          members={loading}
+          onDone={onDone}
+          onClose={() => setLoading(null)}
+        />
       )}
     </>
   );

@@ -2,17 +2,19 @@ import { dateIn } from '@portal/rules/common/dates.js';
 import { planMove } from '@portal/rules/production/moves.js';
 import { currentUser } from '../../redux/store';
 import { enqueue } from '../outbox/outbox';
+import { membersNamed, SHIPMENT_PLANS } from './shipmentPlans';
 
 export const KIND_PREFIX = 'production.';
 
-/** The members that are still there, of these ids. */
-export const membersNamed = (view, ids = []) => ids.map(view.byId).filter(Boolean);
+export { membersNamed };
 
 /**
  * How each kind of queued change shows before the server has it: `(view, body, who, meta)` gives a
  * rule's plan, and may add `shipments`, the project's whole list as it will be.
  */
 const PLANS = {
+  ...SHIPMENT_PLANS,
+
   // "Three more of this mark" shows on the pieces that were next when it was asked for.
   move: (view, body, who, meta) => planMove(membersNamed(view, body.memberIds ?? meta.pickedIds), body, who),
 
