@@ -108,5 +108,4 @@ export const LABEL_SHEETS = ['a4', 'letter', 'roll'];
 export const labelRequest = z.object({
   memberIds: z.array(id).min(1).max(MAX_LABELS),
   sheet: z.enum(LABEL_SHEETS).default('a4'),
-  skip: z.int().min(0).max(13).default(0).describe('Labels already used on the first sheet'),
 });

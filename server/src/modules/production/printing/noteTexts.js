@@ -1,0 +1,26 @@
+export const NOTE_TEXTS = {
+  en: {
+    title: 'Delivery note',
+    load: (loadNo) => `Load ${loadNo}`,
+    facts: ['Project', 'Client', 'Destination', 'Date', 'Truck', 'Total weight'],
+    columns: ['Mark', 'Profile', 'Drawing', 'Qty', 'Each, kg', 'Total, kg'],
+    total: 'Total',
+    held: 'on hold',
+    estimated: '≈ The weight is estimated from the model.',
+    unscanned: (count) => `Planned but not scanned onto the truck, and not listed: ${count}`,
+    signatures: ['Loaded by', 'Driver', 'Received by'],
+    sign: 'Name, signature and date',
+  },
+  ko: {
+    title: '송장',
+    load: (loadNo) => `${loadNo}차`,
+    facts: ['프로젝트', '발주처', '도착지', '날짜', '차량', '총 중량'],
+    columns: ['부재 번호', '규격', '도면', '수량', '단중, kg', '중량, kg'],
+    total: '합계',
+    held: '보류',
+    estimated: '≈ 모델에서 추정한 중량입니다.',
+    unscanned: (count) => `계획에 있으나 상차 스캔을 하지 않아 제외한 부재: ${count}개`,
+    signatures: ['상차 확인', '운전자', '인수자'],
+    sign: '성명, 서명, 날짜',
+  },
+};
