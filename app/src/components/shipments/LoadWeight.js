@@ -11,9 +11,7 @@ export function LoadWeight({ weightKg, capacityKg, label }) {
   return (
     <>
       <Inline spread wrap>
-        <Text variant="caption" color={excess ? 'danger' : undefined}>
-          {excess || label || t('shipments.weight')}
-        </Text>
+        <Text variant="caption">{label || t('shipments.weight')}</Text>
         <Text variant="strong">{weightOfCapacity(weightKg, capacityKg)}</Text>
       </Inline>
       {Boolean(capacityKg) && (
@@ -22,6 +20,11 @@ export function LoadWeight({ weightKg, capacityKg, label }) {
           value={Math.min(1, weightKg / capacityKg)}
           tone={excess ? 'danger' : 'accent'}
         />
+      )}
+      {excess && (
+        <Text variant="small" color="danger">
+          {excess}
+        </Text>
       )}
     </>
   );

@@ -24,7 +24,7 @@ export function ScanResults({ scanning }) {
   const { tone, icon: Icon } = VERDICTS[last.verdict];
   const undoOf = (result) =>
     result.undo && (
-      <Button compact variant="neutral" title={t('common.undo')} onPress={() => scanning.undo(result)} />
+      <Button compact variant="link" title={t('common.undo')} onPress={() => scanning.undo(result)} />
     );
 
   return (
@@ -45,9 +45,7 @@ export function ScanResults({ scanning }) {
           </View>
           {undoOf(last)}
         </Inline>
-        {last.override && (
-          <Button variant="danger" title={t('scan.loadAnyway')} onPress={() => scanning.override(last)} />
-        )}
+        {last.override && <Button title={t('scan.loadAnyway')} onPress={() => scanning.override(last)} />}
       </View>
       <RowGroup label={t('scan.earlier')}>
         {earlier.map((result) => (

@@ -59,7 +59,8 @@ function pieceFor(shipment, pieces) {
   )[0];
 }
 
-export async function scanToTruck(match, { projectId, shipmentId }, { insist = false } = {}) {
+export async function scanToTruck(match, truck, { insist = false } = {}) {
+  const { projectId, shipmentId, hadPlan } = truck;
   const { view, pieces } = match;
   if (view.project.id !== projectId)
     return result('wrong', pieces, t('scan.otherProject', { project: view.project.name }));
@@ -80,11 +81,7 @@ export async function scanToTruck(match, { projectId, shipmentId }, { insist = f
   if (code || (member.held && !insist)) {
     const override = async () => {
       const now = await projectStore(projectId).read();
-      return scanToTruck(
-        { view: now, pieces: [now.byId(member.id)] },
-        { projectId, shipmentId },
-        { insist: true },
-      );
+      return scanToTruck({ view: now, pieces: [now.byId(member.id)] }, truck, { insist: true });
     };
     const message = joinParts(code && t('scan.otherLoad', { load: elsewhere }), warningText(member));
     return result('wrong', [member], `${t('scan.notLoaded')} ${message}`, { override });
@@ -93,7 +90,7 @@ export async function scanToTruck(match, { projectId, shipmentId }, { insist = f
   const undo = await scanOnto(view, shipment, [member], { take: insist || undefined, outcome });
   const aboardKg = weightOf([member, ...onLoad.filter((piece) => piece.scannedAt)]);
   // On a load that is built by scanning alone, every piece is an extra.
-  const isExtra = outcome === 'added' && onLoad.some((piece) => !piece.scannedAt);
+  const isExtra = outcome === 'added' && hadPlan;
   const warning = joinParts(
     isExtra && t('scan.extra'),
     warningText(member),

@@ -1,6 +1,5 @@
 import { weightOf } from '@portal/rules/production/figures.js';
 import { groupsOf } from '@portal/rules/production/steps.js';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { shipmentsApi } from '../../api/shipmentsApi';
@@ -22,7 +21,7 @@ const withCargo = ({ project }, shipment, members = []) => ({
   totalWeightKg: weightOf(members),
 });
 
-export const loadIn = (view, shipmentId) => {
+const loadIn = (view, shipmentId) => {
   const shipment = shipmentIn(view, shipmentId);
   return shipment && withCargo(view, shipment, membersOn(view, shipmentId));
 };
@@ -85,18 +84,12 @@ export function useAllShipments(shelf) {
 
 const GONE = { status: 404 };
 
-/** `{store, query}`: the query's data is the load. A link may name the shipment alone. */
+/** `{store, query}`: the query's data is the load. */
 export function useShipment(shipmentId, projectId) {
-  const record = useQuery({
-    queryKey: ['projects', 'shipment', shipmentId],
-    queryFn: () => shipmentsApi.read(shipmentId),
-    enabled: Boolean(shipmentId) && !projectId,
-  });
-  const store = useProjectStore(projectId ?? record.data?.projectId);
+  const store = useProjectStore(projectId);
   const data = useMemo(() => store.data && loadIn(store.data, shipmentId), [store.data, shipmentId]);
-  const source = projectId || record.data ? store : record;
-  const error = data ? null : (source.error ?? (store.data ? GONE : null));
-  return { store, query: { data, error, refetch: source.refetch, isFetching: source.isFetching } };
+  const error = data ? null : (store.error ?? (store.data ? GONE : null));
+  return { store, query: { data, error, refetch: store.refetch, isFetching: store.isFetching } };
 }
 
 export function useShipmentHistory({ id, projectId }) {

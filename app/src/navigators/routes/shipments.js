@@ -9,7 +9,7 @@ export default [
   },
   {
     name: 'Shipment',
-    path: 'shipments/:shipmentId',
+    path: 'projects/:projectId/shipments/:shipmentId',
     roles: VIEW_ROLES,
     load: () => import('../../screens/shipments/ShipmentScreen'),
   },

@@ -28,6 +28,7 @@ export default function ScanScreen({ route, navigation }) {
   const load = can.runShipments ? query.data : undefined;
   const [mode, setMode] = useState('open');
   const [typing, setTyping] = useState(false);
+  const [hadPlan] = useState(load?.members.length !== 0);
   const isTruck = Boolean(shipmentId) && can.runShipments;
 
   async function open({ view, pieces }) {
@@ -38,7 +39,7 @@ export default function ScanScreen({ route, navigation }) {
   }
 
   const scanning = useScanning(projectId, (match) => {
-    if (isTruck) return scanToTruck(match, { projectId, shipmentId });
+    if (isTruck) return scanToTruck(match, { projectId, shipmentId, hadPlan });
     return mode === 'open' ? open(match) : scanToStage(match, mode);
   });
   const [last] = scanning.results;

@@ -29,6 +29,7 @@ import { warningText } from '../../components/shipments/shipmentTexts';
 import { useLoadActions } from '../../components/shipments/useLoadActions';
 import { formatTime, joinParts } from '../../helpers/format';
 import { useShipment } from '../../hooks/production/useShipments';
+import { useMakeTodo } from '../../hooks/schedule/useMakeTodo';
 
 export default function ShipmentScreen({ route }) {
   const { t } = useTranslation();
@@ -49,6 +50,10 @@ function Load({ store, load }) {
   const { members, scannedCount: scanned } = load;
   const place = { projectId: project.id, shipmentId: load.id };
   const title = loadName(load.loadNo);
+  const makeTodo = useMakeTodo({
+    path: `/projects/${project.id}/shipments/${load.id}`,
+    label: joinParts(title, project.name),
+  });
   const addMembers = { label: t('shipments.addMembers'), onPress: () => navigate('LoadPicker', place) };
 
   const documents = [
@@ -67,7 +72,7 @@ function Load({ store, load }) {
   });
   const headerActions = [
     members.length > 0 && menuOf(Printer, t('shipments.print.title'), documents),
-    menuOf(Ellipsis, t('shipments.more'), [history, ...actions.menu].filter(Boolean)),
+    menuOf(Ellipsis, t('shipments.more'), [history, makeTodo, ...actions.menu].filter(Boolean)),
   ].filter(Boolean);
 
   const header = (

@@ -29,7 +29,8 @@ function drawRow(doc, cells, { font = 'regular', heading } = {}) {
   const height = Math.max(...texts.map((text, at) => doc.heightOfString(text, boxes[at]))) + 2 * CELL;
   if (doc.y + height > BOTTOM) drawRow(doc.addPage(), heading, { font: 'bold' });
 
-  let [left, top] = [MARGIN, doc.y];
+  const top = doc.y;
+  let left = MARGIN;
   texts.forEach((text, at) => {
     doc.font(font).text(text, left + CELL, top + CELL, boxes[at]);
     left += COLUMNS[at];
