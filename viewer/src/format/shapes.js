@@ -44,9 +44,10 @@ export function writeShapes(out, shapes) {
     if (!family.steps) {
       out.counts.unsigned(positions.length / 3);
       out.counts.unsigned(indices.length / 3);
-      indices.forEach((index, i) => out.indices.signed(index - (indices[i - 3] ?? 0)));
+      for (let i = 0; i < indices.length; i++) out.indices.signed(indices[i] - (i < 3 ? 0 : indices[i - 3]));
     }
-    const steps = Int32Array.from(positions, (metres) => Math.round(metres * STEPS_PER_METRE));
+    const steps = new Int32Array(positions.length);
+    for (let i = 0; i < steps.length; i++) steps[i] = Math.round(positions[i] * STEPS_PER_METRE);
     for (let axis = 0; axis < 3; axis++) {
       const recent = new RecentValues();
       for (let i = axis; i < steps.length; i += 3) recent.write(out, steps[i] - (family.steps?.[i] ?? 0));

@@ -3,7 +3,7 @@ import { ModelError } from './errors.js';
 
 const MB = 1024 * 1024;
 
-export const MODEL_LIMITS = { bytes: 500 * MB, members: 100_000, memoryBytes: 3072 * MB, ms: 20 * 60_000 };
+export const MODEL_LIMITS = { bytes: 500 * MB, members: 100_000, memoryBytes: 4096 * MB, ms: 20 * 60_000 };
 
 /**
  * Converts an IFC or ifcZIP file in a process of its own, so that no file can stall or crash the server.

@@ -88,7 +88,7 @@ export class PropertyTable {
 
   #readProperty(id) {
     const type = this.#step.typeOf(id);
-    const [rawName, , third, fourth] = this.#step.valuesOf(id);
+    const { 0: rawName, 2: third, 3: fourth } = this.#step.valuesOf(id);
     const name = asText(rawName);
     if (!name) return null;
     if (type === 'IFCCOMPLEXPROPERTY') return { name, children: asList(fourth) };
@@ -97,7 +97,7 @@ export class PropertyTable {
     const typed = type === 'IFCPROPERTYENUMERATEDVALUE' ? asList(third)[0] : third;
     const raw = isQuantity ? fourth : typed?.value;
     let value = Number.isFinite(raw) ? raw : asText(raw);
-    if (value === null || /^IFC(BOOLEAN|LOGICAL)/.test(typed?.type)) return null;
+    if (value === null || typed?.type === 'IFCBOOLEAN' || typed?.type === 'IFCLOGICAL') return null;
     // A name that states its unit is believed before the project's unit, which exporters often leave at grams.
     const isMass =
       typeof value === 'number' &&

@@ -193,11 +193,13 @@ export const asList = (value) => (Array.isArray(value) ? value : NO_VALUES);
 /** An attribute that should be text, as text that is safe to store and compare; null if it is blank. */
 export function asText(value) {
   if (typeof value !== 'string') return null;
-  const clean = /[^ -~]/.test(value)
-    ? value
-        .toWellFormed()
-        .normalize()
-        .replace(/\p{Cc}+/gu, ' ')
-    : value;
-  return clean.trim().slice(0, 200).toWellFormed() || null;
+  if (/^[ -~]{0,200}$/.test(value)) return value.trim() || null;
+  return (
+    value
+      .normalize()
+      .replace(/\p{Cc}+/gu, ' ')
+      .trim()
+      .slice(0, 200)
+      .toWellFormed() || null
+  );
 }

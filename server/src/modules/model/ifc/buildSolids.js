@@ -12,14 +12,12 @@ export async function buildSolids(step, elements, { schema, metres, onProgress }
   const bodies = new Bodies(step, metres);
   const built = new Map();
   const needed = step.idsOf('IFCPROJECT');
-  const itemsByShape = new Map();
   const plans = new Map();
   let inheritsVoids = false;
 
   for (const element of elements) {
     if (element.shape == null) continue;
-    if (!itemsByShape.has(element.shape)) itemsByShape.set(element.shape, bodies.itemsOf(element.shape));
-    let items = itemsByShape.get(element.shape);
+    let items = bodies.itemsOf(element.shape);
     element.hasBody = items.length > 0;
     if (!element.hasBody) continue;
     if (element.kind !== 'fastener') element.profile = bodies.profileOf(items[0].id);

@@ -35,7 +35,8 @@ export function readElements(step) {
       parent: null,
       parts: null,
       voids: null,
-      solids: null,
+      hasBody: false,
+      profile: null,
     });
   }
 

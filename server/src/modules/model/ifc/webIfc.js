@@ -59,7 +59,8 @@ export async function buildMeshes(file, ids, { metres, onMesh, onProgress }) {
 
 function takeMeshes(api, model, { expressID, geometries }, metres, onMesh) {
   for (let i = 0, count = geometries.size(); i < count; i++) {
-    const { geometryExpressID, flatTransformation: m } = geometries.get(i);
+    const { geometryExpressID, geomType, flatTransformation: m } = geometries.get(i);
+    if (geomType !== WebIfc.GEOM_TRIANGLES) continue;
     const geometry = api.GetGeometry(model, geometryExpressID);
     const [vertexStart, indexStart] = [geometry.GetVertexData() >>> 2, geometry.GetIndexData() >>> 2];
     const { HEAPF32, HEAPU32 } = api.wasmModule;

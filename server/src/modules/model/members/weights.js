@@ -7,7 +7,7 @@ const DENSITIES = [
   [/concrete|beton|béton|콘크리트|^C\d\d\/\d\d/i, 2400],
   [/alumin|알루미늄/i, 2700],
   [/glass?\b|유리/i, 2500],
-  [/timber|wood|holz|hout|bois|목재|^GL ?\d\d/i, 500],
+  [/timber|wood|holz|hout|bois|\b(pine|spruce|fir|oak|larch)\b|목재|^GL ?\d\d/i, 500],
   [/epdm|rubber|neopren/i, 1200],
 ];
 const POUND = 0.45359237;
