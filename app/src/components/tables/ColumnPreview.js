@@ -1,26 +1,12 @@
 import { DATE_ORDERS, DECIMAL_MARKS } from '@portal/rules/common/tables.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceSheet } from '../ChoiceSheet';
-import { Row } from '../Row';
+import { ChoiceRow } from '../ChoiceRow';
 import { RowGroup } from '../RowGroup';
 
 const HEADING_LINES = 30;
 const NUMBER_EXAMPLES = { '.': '1,234.5', ',': '1.234,5' };
 
 const plainOptions = (values) => values.map((value) => ({ value, label: String(value) }));
-
-function ChoiceRow({ title, subtitle, options, value, onChange }) {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value)?.label ?? value ?? t('common.choose');
-  return (
-    <>
-      <Row title={title} subtitle={subtitle} value={chosen} onPress={() => setOpen(true)} />
-      <ChoiceSheet visible={open} {...{ title, options, value, onChange }} onClose={() => setOpen(false)} />
-    </>
-  );
-}
 
 /**
  * How a table was read, with every choice open to change. `fields` are `{key, label, units?}`, and

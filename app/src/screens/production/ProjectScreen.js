@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { showActions } from '../../components/dialogs';
+import { useExportActions } from '../../components/imports/useExportActions';
 import { MemberBrowser } from '../../components/production/MemberBrowser';
 import { ProjectSummary } from '../../components/production/ProjectSummary';
 import { ScreenTiles, useScreenLinks } from '../../components/production/ScreenTiles';
@@ -58,6 +59,7 @@ export default function ProjectScreen({ route, navigation }) {
     [hasMembers && OVERVIEW, can.manageProduction && EDIT, project && PEOPLE],
     params,
   );
+  const exporting = useExportActions(project);
 
   async function setArchived(archived) {
     await save.mutateAsync({ archived });
@@ -70,7 +72,7 @@ export default function ProjectScreen({ route, navigation }) {
       label: t(project.archivedAt ? 'projects.restore' : 'projects.archive'),
       onPress: () => setArchived(!project.archivedAt).catch(showError),
     };
-  const menu = [...filling, ...others, archiving].filter(Boolean);
+  const menu = [...filling, ...others, ...exporting, archiving].filter(Boolean);
 
   const intro = project && (
     <>
