@@ -1,6 +1,7 @@
 import {
   DarkTheme,
   DefaultTheme,
+  findFocusedRoute,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -32,6 +33,8 @@ const linkingOf = (config) => ({
   getPathFromState: (state) => `/${WEB_BASE}${pathOfState(state, config)}`,
   getStateFromPath(path) {
     const state = stateOfLink(path, config);
+    // A route that remembers its path would put it back in the address bar, without the app's base.
+    if (state) delete findFocusedRoute(state).path;
     if (!state && leadsInside(path)) queueMicrotask(() => openLink(path));
     return state;
   },
