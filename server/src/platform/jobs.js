@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 
 const HEARTBEAT_MS = 5000;
 const SILENT_SECONDS = 30;
+const MOST_REVIVALS = 40;
 
 /** Background work on pg-boss. A job can run again after a crash, so handlers must be safe to repeat. */
 export function createJobs({ database, log }) {
@@ -24,13 +25,15 @@ export function createJobs({ database, log }) {
   // pg-boss gives up on a dead process's job only at the job's time limit, which for a conversion is long.
   // So running jobs are touched, and those that nobody touches go back in the queue.
   async function reviveOrphans(silentSeconds) {
+    await sql`update pgboss.job set started_on = now() where state = 'active' and id = any (${[...runningIds]})`.execute(
+      database.db,
+    );
+    // Being cut off is not the job's fault and costs it no retry, unless it happens so often that it may be.
     await sql`
       update pgboss.job set
-        started_on = now(),
-        state = case when id = any (${[...runningIds]}) then 'active'
-                     when retry_count < retry_limit then 'retry' else 'failed' end::pgboss.job_state
-      where state = 'active'
-        and (id = any (${[...runningIds]}) or started_on <= now() - ${silentSeconds} * interval '1 second')
+        retry_limit = retry_limit + 1,
+        state = case when retry_count < ${MOST_REVIVALS} then 'retry' else 'failed' end::pgboss.job_state
+      where state = 'active' and started_on <= now() - ${silentSeconds} * interval '1 second'
     `.execute(database.db);
   }
 
