@@ -90,12 +90,22 @@ test('Members are tapped, moved, gathered, found and coloured in the model', asy
     await button(page, 'Close the replay').click();
   });
 
+  await test.step('several are put on a truck', async () => {
+    await project.plan([]);
+    await picture.tap(beam);
+    await button(page, 'Select several').click();
+    await picture.tap(column);
+    await button(page, 'Actions').click();
+    await button(page, /^Put on a truck/).click();
+    await button(page, /^Load 1/).click();
+    await expect(page.getByText('2 members planned for Load 1')).toBeVisible();
+  });
+
   await test.step('colour shows lateness, phases and loads', async () => {
-    await project.plan([project.idOf(beam)]);
     for (const [colouring, chip, serial, hue] of [
       ['Late and held', 'Late 1', farColumn, 'yellow'],
       ['Phase', 'Phase 2 · 3', beam, 'yellow'],
-      ['Shipment', 'Load 1 · 1', beam, 'blue'],
+      ['Shipment', 'Load 1 · 2', beam, 'blue'],
     ]) {
       await button(page, 'Colour by').click();
       await page.getByRole('radio', { name: colouring }).click();
@@ -125,7 +135,7 @@ test('Show in 3D opens from a member, a list, a phase and a shipment', async ({ 
   const entries = [
     [`${project.path}/members?stage=fabricated`, 'Show in 3D', /Clear 4 members/, farColumn, 'blue'],
     [`${project.path}/overview`, 'Show Phase 1 in 3D', 'Clear Phase 1 · 1 not shipped', farColumn, 'blue'],
-    [`/shipments/${load.id}`, 'Show in 3D', 'Clear Load 1 · 1 member', column, 'green'],
+    [`${project.path}/shipments/${load.id}`, 'Show in 3D', 'Clear Load 1 · 1 member', column, 'green'],
   ];
   for (const [path, entry, chip, serial, hue] of entries) {
     await page.goto(`/app${path}`);

@@ -64,11 +64,11 @@ export class Viewer {
     return { x: (left + this.size.width - right) / 2, y: (top + this.size.height - bottom) / 2 };
   }
 
-  show(model, { pose, serials }) {
+  show(model, { pose }) {
     this.scene = new Scene(model);
     this.looks.setMembers(model.serials);
     this.rig.widestSpan = this.scene.bounds.getSize(new Vector3()).length() * WIDEST_SPAN_IN_MODELS;
-    this.rig.jumpTo(pose ?? this.#poseFor(serials, VIEWS.home) ?? this.rig.pose);
+    this.rig.jumpTo(pose ?? this.#poseFor([], VIEWS.home) ?? this.rig.pose);
   }
 
   /** Flies to these members, or else to all that is shown solid; from a named view, or from where it is. */
