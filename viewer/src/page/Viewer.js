@@ -31,6 +31,8 @@ export class Viewer {
 
   constructor(canvas) {
     this.canvas = canvas;
+    // Until the first frame, presenting it would only make the page wait for the driver.
+    canvas.style.display = 'none';
     this.rig = new Rig({ onChange: () => this.loop.cameraMoved(), heightOf: () => this.size.height });
     this.loop = new FrameLoop({
       rig: this.rig,
@@ -131,7 +133,6 @@ export class Viewer {
     if (!this.scene || !this.renderer || this.renderer.gl.isContextLost()) return;
     const { scene, view, looks, section, theme } = this;
     this.renderer.draw({ scene, view, looks, section, theme, detail });
-    // Showing it any sooner would make the page wait for the driver, to present nothing.
     if (this.framesDrawn++ === 0) this.canvas.style.display = '';
   }
 

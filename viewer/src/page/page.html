@@ -23,7 +23,7 @@
     </style>
   </head>
   <body>
-    <canvas style="display: none" tabindex="0" role="img" aria-label="3D"></canvas>
+    <canvas tabindex="0" role="img" aria-label="3D"></canvas>
     <script></script>
   </body>
 </html>
