@@ -17,8 +17,13 @@ test('in any order of arrival, an item is held exactly while a fault has no pass
       held = { set: true, lift: false }[holdChange(history, added)] ?? held;
     }
     const isAnswered = (fault, place) =>
-      history.slice(place).some((later) => later.result === 'pass' && (later.byEmployee || !fault.byEmployee));
-    assert.equal(held, history.some((each, place) => each.result !== 'pass' && !isAnswered(each, place)));
+      history
+        .slice(place)
+        .some((later) => later.result === 'pass' && (later.byEmployee || !fault.byEmployee));
+    assert.equal(
+      held,
+      history.some((each, place) => each.result !== 'pass' && !isAnswered(each, place)),
+    );
   });
   fc.assert(property, { seed: 7, numRuns: 2000 });
 });
@@ -33,5 +38,6 @@ test('a file name suggests a revision only where it says so', () => {
     'SD-R12.pdf': ['SD-R12', ''],
     'Roof review.pdf': ['Roof review', ''],
   };
-  for (const [name, expected] of Object.entries(cases)) assert.deepEqual(Object.values(namesInFile(name)), expected);
+  for (const [name, expected] of Object.entries(cases))
+    assert.deepEqual(Object.values(namesInFile(name)), expected);
 });

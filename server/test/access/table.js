@@ -24,8 +24,11 @@ export const ACCESS = {
     GET /projects/{id}, GET /projects/{id}/members, GET /members/{id}, GET /projects/{id}/changes,
     GET /projects/{id}/stage-map, GET /projects/{id}/stage-timeline, GET /projects/{id}/figures,
     GET /projects/{id}/activity, GET /projects/{id}/shipments, GET /shipments/{id},
-    GET /projects/{id}/members.xlsx, GET /projects/{id}/shipments.xlsx`,
-  'field partner admin': 'POST /projects/{id}/stage-changes, POST /projects/{id}/holds',
+    GET /projects/{id}/members.xlsx, GET /projects/{id}/shipments.xlsx,
+    GET /projects/{id}/photos, GET /members/{id}/inspections, GET /projects/{id}/drawings, GET /drawings/{id}`,
+  'field partner admin': `
+    POST /projects/{id}/stage-changes, POST /projects/{id}/holds,
+    POST /projects/{id}/photos, POST /photos, POST /inspections`,
   'field admin': 'POST /projects/{id}/holds/lift',
   'field planner admin':
     'POST /shipments/{id}/scans, POST /shipments/{id}/unload, POST /shipments/{id}/status',
@@ -35,7 +38,7 @@ export const ACCESS = {
     POST /projects/{id}/members/retire, POST /projects/{id}/members/restore,
     POST /shipments, PATCH /shipments/{id}, DELETE /shipments/{id}, POST /shipments/{id}/members,
     POST /projects/{id}/imports, GET /projects/{id}/imports, GET /imports/{id}, DELETE /imports/{id},
-    GET /imports/{id}/changes, POST /imports/{id}/preview, POST /imports/{id}/apply`,
+    GET /imports/{id}/changes, POST /imports/{id}/preview, POST /imports/{id}/apply, POST /projects/{id}/drawings`,
 
   // The clerk's notice and event, for the department's employees
   'employee planner approver field clerk': `

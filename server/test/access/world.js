@@ -2,6 +2,7 @@ import { ROLES } from '#rules/accounts/roles.js';
 import { PASSWORD, startCompany } from '#testkit/company.js';
 import { memberList } from '#testkit/lists.js';
 import { previewFile } from '../../src/demo/importing.js';
+import { issueDrawing, phonePhoto } from '../field/kit.js';
 import { addProject } from '../production/kit.js';
 
 const OFFICE = ['production.view', 'approval.use'];
@@ -47,11 +48,17 @@ export async function startWorld() {
     reason: 'Work',
   };
 
+  const photo = await field.upload(`${project.path}/photos`, await phonePhoto());
+  const inspection = { memberId: project.ids[0], item: 'Weld', result: 'pass', photoIds: [photo.id] };
+
   const things = {
     projects: project,
     members: project.members[0],
     shipments: await project.plan(project.ids.slice(0, 2)),
     imports: await previewFile(planner, project.id, memberList(5)),
+    photos: photo,
+    inspections: await field.post('/inspections', inspection),
+    drawings: await issueDrawing(planner, project, 'S-1', 'A'),
     approvals: await employee.post('/approvals', { ...draft, approverIds: [approver.id] }),
     notices: await clerk.post('/notices', {
       title: 'Notice',

@@ -78,7 +78,11 @@ test('files and rows reach only those who may read the project', async () => {
     assert.deepEqual([await read(outsider), await read(roleless)], [[], []]);
   }
   await assert.rejects(admin.upload(photos, small, { memberId: other.ids[0] }), { status: 403 });
-  for (const [person, id] of [[partner, memberId], [admin, project.ids[0]], [admin, other.ids[0]]]) {
+  for (const [person, id] of [
+    [partner, memberId],
+    [admin, project.ids[0]],
+    [admin, other.ids[0]],
+  ]) {
     const borrowing = inspect(person, id, 'Weld', 'fail', { photoIds: [photo.id] });
     await assert.rejects(borrowing, { code: 'photo_not_yours' });
   }
@@ -87,7 +91,10 @@ test('files and rows reach only those who may read the project', async () => {
 test('each item holds a member until that item passes', async () => {
   const id = project.ids[2];
   const values = [{ name: 'Leg', value: 5.5, unit: 'mm' }];
-  assert.deepEqual((await inspect(admin, id, 'Weld size', 'fail', { values, remarks: 'Thin' })).values, values);
+  assert.deepEqual(
+    (await inspect(admin, id, 'Weld size', 'fail', { values, remarks: 'Thin' })).values,
+    values,
+  );
   await inspect(admin, id, 'Paint', 'hold');
   assert.deepEqual(await holdsOf(id), ['Paint', 'Weld size: Thin']);
   await inspect(admin, id, ' weld  SIZE', 'pass');

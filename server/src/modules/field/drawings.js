@@ -18,7 +18,8 @@ export function listDrawings(ctx, { projectId, drawingNo, q, ...page }) {
   let drawings = selectDrawings(ctx.db).where('projectId', '=', projectId);
   if (drawingNo) drawings = drawings.where('numberKey', '=', drawingKey(drawingNo));
   // After its first space, a key is the number's nameKey.
-  if (q) drawings = drawings.where(sql`strpos(substr(number_key, strpos(number_key, ' ')), ${nameKey(q)}) > 0`);
+  if (q)
+    drawings = drawings.where(sql`strpos(substr(number_key, strpos(number_key, ' ')), ${nameKey(q)}) > 0`);
   return pageOf(drawings, page, ['numberKey', 'newerCount']);
 }
 

@@ -59,7 +59,8 @@ function photoRoutes(api) {
       // A repeat finds no original, and must still reach the transaction that holds its first answer.
       const original = await findOriginal(api.database.db, request.user, fileKey);
       const picture =
-        original && (await api.files.withPath(fileKey, (path) => storePicture(api.files, { ...original, path })));
+        original &&
+        (await api.files.withPath(fileKey, (path) => storePicture(api.files, { ...original, path })));
       return request.transact(async (ctx) => {
         await dropOriginal(ctx, fileKey);
         return addPhoto(ctx, photo, picture);
@@ -93,7 +94,12 @@ function drawingRoutes(api) {
 
   api.get(
     '/projects/:id/drawings',
-    options(reading, 'List by number, latest revision first', { params, querystring }, pageSchema(drawingSchema)),
+    options(
+      reading,
+      'List by number, latest revision first',
+      { params, querystring },
+      pageSchema(drawingSchema),
+    ),
     ({ ctx, params, query }) => listDrawings(ctx, { ...query, projectId: params.id }),
   );
 
