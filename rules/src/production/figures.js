@@ -1,16 +1,13 @@
+import { addDays, daysBetween, weekdayOf } from '../schedule/days.js';
 import { isLate, progressOf, REACHED_ON, STAGES } from './stages.js';
 import { compareMarks } from './marks.js';
 import { groupsOf } from './steps.js';
 
-const DAY_MS = 86_400_000;
 const RATE_DAYS = 28;
 const FEWEST_RATE_DAYS = 7;
 const FEWEST_DEPARTURE_DAYS = 3;
 const LONGEST_FORECAST_DAYS = 5 * 365;
 const MOST_CHART_POINTS = 60;
-
-const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
-const daysAfter = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
 /** Sums of doubles drift, and weights are stored to five decimals. */
 const rounded = (kg) => Math.round(kg * 1e5) / 1e5;
@@ -20,7 +17,7 @@ export const weightOf = (members) => rounded(members.reduce((sum, member) => sum
 const amountOf = (members) => ({ count: members.length, weightKg: weightOf(members) });
 
 /** The Monday on or before a date. */
-export const weekStartOf = (date) => daysAfter(date, -((new Date(date).getUTCDay() + 6) % 7));
+export const weekStartOf = (date) => addDays(date, -((weekdayOf(date) + 6) % 7));
 
 /** How far the oldest planned date of an unshipped member is overdue. Null when there is no such date. */
 export const daysLateOf = (nextShipDate, today) =>
@@ -78,7 +75,7 @@ export function curveOf(members, today) {
   const [planned, actual] = [runningCount(due), runningCount(shipped)];
   const points = [];
   for (let step = -Math.ceil(before / stride); step <= Math.ceil(after / stride); step += 1) {
-    const date = daysAfter(today, step * stride);
+    const date = addDays(today, step * stride);
     points.push({
       date,
       planned: due.length > 0 ? planned(date) : null,
@@ -101,7 +98,7 @@ function runningCount(dates) {
 export function forecastOf(members, today) {
   const left = members.filter((member) => member.stage !== 'shipped').length;
   const dates = members.map((member) => member.shippedOn).filter(Boolean);
-  const since = daysAfter(today, 1 - RATE_DAYS);
+  const since = addDays(today, 1 - RATE_DAYS);
   const recent = dates.filter((date) => date >= since);
   const departureDays = [...new Set(recent)].sort();
   if (left === 0 || departureDays.length < FEWEST_DEPARTURE_DAYS) return null;
@@ -109,7 +106,7 @@ export function forecastOf(members, today) {
   const days = recent.length < dates.length ? RATE_DAYS : daysBetween(departureDays[0], today) + 1;
   const daysLeft = Math.ceil((left * days) / recent.length);
   if (days < FEWEST_RATE_DAYS || daysLeft > LONGEST_FORECAST_DAYS) return null;
-  return { date: daysAfter(today, daysLeft), perWeek: Math.round((recent.length * 70) / days) / 10 };
+  return { date: addDays(today, daysLeft), perWeek: Math.round((recent.length * 70) / days) / 10 };
 }
 
 export function figuresOf(members, today) {

@@ -1,4 +1,4 @@
-import contentDisposition from 'content-disposition';
+import { sendDocument } from '../http/sendDocument.js';
 import { offThread } from '../offThread.js';
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -10,9 +10,5 @@ const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'
  */
 export async function sendWorkbook(reply, fileName, sheets) {
   const bytes = await offThread(new URL('./writeWorkbook.js', import.meta.url), 'writeWorkbook', sheets);
-  return reply
-    .type(XLSX)
-    .header('content-disposition', contentDisposition(fileName.replace(/[/\\]/g, '-')))
-    .header('cache-control', 'private, no-store')
-    .send(Buffer.from(bytes));
+  return sendDocument(reply, { name: fileName, type: XLSX, bytes });
 }

@@ -1,5 +1,5 @@
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
+import { sendDocument } from '#platform/http/sendDocument.js';
 import { offThread } from '#platform/offThread.js';
 import { unavailable } from '#platform/refusals.js';
 import { labelRequest } from '#rules/production/inputs.js';
@@ -14,11 +14,7 @@ import { NOTE_TEXTS } from './noteTexts.js';
 /** `writer` names both a file beside this one and its function. */
 async function sendPdf(reply, name, writer, content) {
   const bytes = await offThread(new URL(`./${writer}.js`, import.meta.url), writer, content);
-  return reply
-    .type('application/pdf')
-    .header('content-disposition', contentDisposition(`${name.replace(/[/\\]/g, '-')}.pdf`))
-    .header('cache-control', 'private, no-store')
-    .send(Buffer.from(bytes));
+  return sendDocument(reply, { name: `${name}.pdf`, type: 'application/pdf', bytes });
 }
 
 async function readLabels(ctx, projectId, { memberIds, sheet }) {
