@@ -56,12 +56,10 @@ test('the forecast follows the recent rate, and is left out when there is too li
 });
 
 test('each point of the chart equals a count, and the chart reaches every date', () => {
-  const member = fc
-    .tuple(fc.option(fc.nat(900)), fc.integer({ min: -900, max: 900 }))
-    .map(([ago, due]) => ({
-      ...(ago === null ? waiting(1)[0] : shipped(ago)),
-      plannedShipDate: addDays(TODAY, due),
-    }));
+  const member = fc.tuple(fc.option(fc.nat(900)), fc.integer({ min: -900, max: 900 })).map(([ago, due]) => ({
+    ...(ago === null ? waiting(1)[0] : shipped(ago)),
+    plannedShipDate: addDays(TODAY, due),
+  }));
   check(fc.array(member, { minLength: 1 }), (members) => {
     const curve = curveOf(members, TODAY);
     const countBy = (field, date) => members.filter((each) => each[field] <= date).length;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
+import { useExportActions } from '../../components/imports/useExportActions';
 import { useProjectAbilities } from '../../components/production/useMemberActions';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -27,10 +28,12 @@ export default function ShipmentsScreen({ route, navigation }) {
 function OfProject({ projectId, planIn, ...list }) {
   const { store, loads = [] } = useShipments(projectId);
   const can = useProjectAbilities(store.project);
+  const [, exporting] = useExportActions(store.project);
   return (
     <LoadList
       {...list}
       subtitle={store.project?.name}
+      actions={exporting && loads.length > 0 ? [exporting] : []}
       query={store}
       loads={onShelf(loads, list.shelf)}
       onPlan={can.manageProduction && (() => planIn(projectId))}
@@ -58,7 +61,18 @@ function OfAllProjects({ planIn, ...list }) {
   );
 }
 
-function LoadList({ subtitle, query, loads, shelf, onShelf, showProject, onOpen, onPlan, children }) {
+function LoadList({
+  subtitle,
+  actions,
+  query,
+  loads,
+  shelf,
+  onShelf,
+  showProject,
+  onOpen,
+  onPlan,
+  children,
+}) {
   const { t } = useTranslation();
   const options = Object.keys(SHELVES).map((value) => ({ value, label: t(`shipments.shelves.${value}`) }));
   return (
@@ -66,6 +80,7 @@ function LoadList({ subtitle, query, loads, shelf, onShelf, showProject, onOpen,
       scroll={false}
       title={t('projects.shipments')}
       subtitle={subtitle}
+      actions={actions}
       top={<Segments label={t('projects.shipments')} options={options} value={shelf} onChange={onShelf} />}
       footer={onPlan && <Button title={t('shipments.plan')} onPress={onPlan} />}
     >
