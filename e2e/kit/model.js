@@ -19,7 +19,7 @@ export async function giveModel(company, project, bytes, size = bytes.length) {
 /** The picture on the model screen, once it shows. Members go by serial. */
 export async function pictureOn(page) {
   const element = page.locator('iframe').last();
-  await expect(page.getByTestId('model-controls').last()).toBeVisible();
+  await page.getByTestId('model-controls').last().waitFor();
   const frame = await (await element.elementHandle()).contentFrame();
 
   async function settle() {

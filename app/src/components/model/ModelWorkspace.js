@@ -24,6 +24,7 @@ import { usePainting } from './usePainting';
 import { viewMenu } from './viewMenu';
 
 const LEGEND_HEIGHT = 64;
+const TOOLS_WIDTH = 40;
 const USUAL_PANEL_HEIGHT = 190;
 
 /** The model screen of a loaded project that has a model. */
@@ -47,7 +48,7 @@ export function ModelWorkspace({ store, params }) {
   const undrawn = useMemo(() => focused.filter((member) => !isDrawn(member)), [focused, isDrawn]);
   const isSelecting = selected.length > 0 || view.selectingSeveral;
   const bottom = isSelecting || tool ? panelHeight : 0;
-  const insets = useMemo(() => ({ top: LEGEND_HEIGHT, bottom }), [bottom]);
+  const insets = useMemo(() => ({ top: LEGEND_HEIGHT, right: TOOLS_WIDTH, bottom }), [bottom]);
 
   const listing = { undrawnCount: undrawn.length, onUndrawn: () => setSheet('undrawn') };
   const isNarrowed = shown.length < store.members.length;
