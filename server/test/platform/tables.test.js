@@ -45,6 +45,12 @@ test('a heading may take two rows, and a total may have no label', async () => {
   );
 });
 
+test('a row of units is no data, and a last row with no name is a fault unless it is the total', async () => {
+  assert.equal((await read('Name,Count,Load (t)\n,pcs,t\na,1,2')).rows[0].values.load, 2000);
+  assert.equal((await read('Name,Count,Load\na,1,2\n,1,2')).problems[0].line, 3);
+  assert.equal((await read('Name,Count,Load\na,1,2\nb,1,2\n,2,7')).problems[0].line, 4);
+});
+
 test('a weight for each metre is not a weight', async () => {
   assert.equal((await read('Name,Count,Load (kg/m)\na,1,2')).layout.columns[2].field, null);
 });

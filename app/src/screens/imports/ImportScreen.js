@@ -114,7 +114,8 @@ export default function ImportScreen({ route, navigation }) {
     }
     if (failure)
       return { variant: 'secondary', title: t('imports.another'), onPress: () => leaveFor('Import') };
-    const loading = item.status === 'working' || apply.isPending || choose.isPending;
+    if (item.status === 'working') return { title: t(`imports.steps.${item.step}`), loading: true };
+    const loading = apply.isPending || choose.isPending;
     return { title: t(replace ? 'imports.applyReplace' : 'imports.apply'), loading, onPress: approve };
   }
 

@@ -10,6 +10,7 @@ import { carryOut, isAmong, namedMembers, recordLine, refusalOf } from './plans.
 // Each of these takes the `project` of lockProject, and keeps counters, versions, piece numbers and history right.
 
 const BATCH = 5000;
+const MANY = 200;
 const DESCRIPTION = {
   mark: 'text',
   interchangeable: 'boolean',
@@ -106,6 +107,8 @@ export async function addMembers(ctx, project, rows, { reason } = {}) {
       insert into members (id, project_id, serial, stage, version, piece_no, piece_count, ${columns})
       select id, ${project.id}, serial, stage, ${project.version}, "pieceNo", "pieceCount", ${given} from ${source}`,
   );
+  // Until it knows of these rows, the planner joins them in nested loops, which take minutes for thousands.
+  if (members.length > MANY) await ctx.elevated(() => sql`analyze members`.execute(ctx.db));
   for (const group of groupsOf(members, (member) => member.stage)) {
     await recordLine(ctx, project, group, { kind: 'added', stage: group[0].stage, reason });
   }

@@ -3,6 +3,8 @@ const INVISIBLE = /[\u200b\u2060\ufeff\u00ad]/g;
 // Programs write ="007" so that Excel keeps a value as text.
 const TEXT_FORMULA = /^="(.*)"$/s;
 
+export const COUNT_WORDS = /^(pcs?|ea|nos?|off|x|개|본|매)$/i;
+
 export const dateText = (date) => (Number.isNaN(date.getTime()) ? '?' : date.toISOString().slice(0, 10));
 
 /** A cell as people see it. */

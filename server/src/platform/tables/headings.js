@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { cellText, unitNamed, wordKey } from './cells.js';
+import { cellText, COUNT_WORDS, unitNamed, wordKey } from './cells.js';
 
 export const LINES_SEARCHED = 100;
 const MOST_COLUMNS = 200;
@@ -93,6 +93,10 @@ export function findHeadings(head, fields, { headingLine, isRemembered }) {
     return { line: row + 1, firstDataRow: row + height, headings, found, score, width, known: known.length };
   }
 
+  const isUnit = (text) => COUNT_WORDS.test(wordKey(text)) || fields.some((field) => unitNamed(field, text));
+  const holdsUnits = (row) =>
+    row.some(isUnit) && row.every((text) => isUnit(text) || /^(mm?)?$/.test(wordKey(text)));
+
   const rows = head.map(headingsOf);
   let best;
   rows.forEach((upper, row) => {
@@ -103,8 +107,8 @@ export function findHeadings(head, fields, { headingLine, isRemembered }) {
     const lower = rows[row + 1] ?? [];
     if (single.known === 0 || single.width < 2 || lower.some((text) => /\d/.test(text))) return;
     const double = candidate(stacked(upper, lower), row, 2);
-    if (double.known > 1 && double.score > Math.max(best.score, candidate(lower, row + 1, 1).score))
-      best = double;
+    const isBetter = double.score > Math.max(best.score, candidate(lower, row + 1, 1).score);
+    if (double.known > 1 && (isBetter || (best === single && holdsUnits(lower)))) best = double;
   });
   return best;
 }

@@ -4,7 +4,6 @@ import chardet from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { MB } from '#rules/common/files.js';
 import { invalid, Refusal, tooLarge } from '../refusals.js';
@@ -49,6 +48,7 @@ async function checkUnpackedSize(bytes) {
 async function workbookSheets(bytes) {
   try {
     await checkUnpackedSize(bytes);
+    const { default: readWorkbook } = await import('read-excel-file/node');
     const sheets = await readWorkbook(bytes);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,

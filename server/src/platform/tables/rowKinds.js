@@ -35,17 +35,18 @@ export function rowSorter(columns, headingRow) {
   };
 }
 
-/** Whether the last row has no text, and a number that is the sum of its column: a total with no label. */
+/** Whether the last row has no text, and only numbers that are the sums of their columns: a total with no label. */
 export function endsInBareTotal(columns, rows) {
   const numbersIn = ({ cells }, index) => readNumber(cellText(cells[index])).readings;
   const last = rows.at(-1);
   if (
-    rows.length < 2 ||
+    rows.length < 3 ||
     columns.some(({ field, index }) => !isNumeric(field) && cellText(last.cells[index]))
   ) {
     return false;
   }
-  return columns.some(({ index }) =>
+  const filled = columns.filter(({ index }) => cellText(last.cells[index]));
+  return filled.every(({ index }) =>
     Object.entries(numbersIn(last, index)).some(([mark, total]) => {
       const sum = rows.slice(0, -1).reduce((soFar, row) => soFar + (numbersIn(row, index)[mark] ?? 0), 0);
       return Math.abs(sum - total) <= total / 1000;

@@ -1,10 +1,9 @@
 import { DATE_ORDERS, DECIMAL_MARKS } from '#rules/common/tables.js';
-import { cellText, unitNamed, wordKey } from './cells.js';
+import { cellText, COUNT_WORDS, unitNamed, wordKey } from './cells.js';
 import { readDate } from './dates.js';
 import { readNumber } from './numbers.js';
 
 const DEFAULT_LONGEST = 200;
-const COUNT_WORDS = /^(pcs?|ea|nos?|off|x|개|본|매)$/i;
 const NOTHING = /^([-–—]+|n\/?a|null|tb[acd]|미정|없음)$/i;
 // A mark that text was decoded wrongly, or a control character that no database or workbook takes.
 const UNREADABLE = /[\ufffd\p{Cs}]|(?![\t\n\r])\p{Cc}/u;

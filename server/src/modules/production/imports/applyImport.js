@@ -5,7 +5,7 @@ import { audit } from '../../accounts/audit.js';
 import { composeModel } from '../../model/composeModel.js';
 import { setHolds } from '../holds.js';
 import { addMembers, editMembers, restoreMembers, retireMembers } from '../memberWrites.js';
-import { carryOut } from '../plans.js';
+import { carryOut, whoOf } from '../plans.js';
 import { lockProject } from '../projectLock.js';
 import { checkFresh } from './basis.js';
 import { chosenMembers, workFileOf } from './makePreview.js';
@@ -31,7 +31,7 @@ async function writeMembers(ctx, project, row, writes) {
     const { stage: fromStage, opening: stage } = members[0];
     return { members, fields: { stage }, line: { kind: 'stage', stage, fromStage, reason } };
   });
-  await carryOut(ctx, project, { steps });
+  await carryOut(ctx, project, { steps }, whoOf(ctx));
   if (writes.heldIds.length > 0) {
     await setHolds(ctx, project, { memberIds: writes.heldIds, cause: 'revision', key: row.id, reason });
   }

@@ -4,13 +4,15 @@ import { searchKey } from '#rules/production/marks.js';
 import { planRevision } from '#rules/production/revision/planRevision.js';
 import { marksAtStake, summarise, tallyOf } from '#rules/production/revision/summarise.js';
 import { ledgerAfter, readLedger, writeLedger } from './ledger.js';
-import { readMemberList } from './readMemberList.js';
 import { importWarning } from './remarks.js';
 
 // Both exports run on a thread of their own. They take the import's `row`, the project's `basis` and `ledger`,
 // and a `source`: a model's `pieces`, or a list's `bytes`.
 
 const MARKS_NAMED = 5;
+
+// Every thread loads its modules afresh, and a model needs none of the table reader's.
+const readMemberList = async (input) => (await import('./readMemberList.js')).readMemberList(input);
 
 async function open({ row, basis, ledger: ledgerBytes, source }) {
   const ledger = readLedger(ledgerBytes);
