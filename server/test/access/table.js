@@ -25,6 +25,7 @@ export const ACCESS = {
     GET /projects/{id}/stage-map, GET /projects/{id}/stage-timeline, GET /projects/{id}/figures,
     GET /projects/{id}/activity, GET /projects/{id}/shipments, GET /shipments/{id},
     GET /projects/{id}/members.xlsx, GET /projects/{id}/shipments.xlsx,
+    POST /projects/{id}/labels, GET /shipments/{id}/delivery-note,
     GET /projects/{id}/photos, GET /members/{id}/inspections, GET /projects/{id}/drawings, GET /drawings/{id}`,
   'field partner admin': `
     POST /projects/{id}/stage-changes, POST /projects/{id}/holds,
