@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
-import { BackHandler, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardTop } from '../../hooks/useKeyboardTop';
 import { makeStyles } from '../../hooks/useTheme';
 
 const Backdrop = (props) => (
@@ -13,18 +14,33 @@ const Backdrop = (props) => (
 export function SheetFrame({ onClose, heading, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  const covered = Math.max(height - useKeyboardTop(), 0);
+  const bottomInset = covered > 0 ? 0 : insets.bottom;
 
+  // Before a field of the sheet's own takes the focus. Typing would otherwise go on behind the sheet.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  // Added once, since the newest listener is asked first and must be the top sheet's.
+  const close = useEffectEvent(() => onClose());
   useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => back.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      <View
+        testID="sheet"
+        accessibilityViewIsModal
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[StyleSheet.absoluteFill, { paddingBottom: covered }]}
+      >
         <View style={styles.area}>
           <BottomSheet
             accessible={false}
@@ -37,15 +53,15 @@ export function SheetFrame({ onClose, heading, footer, children }) {
           >
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
+              contentContainerStyle={{ paddingBottom: footer ? 0 : bottomInset }}
             >
               {heading}
               {children}
             </BottomSheetScrollView>
           </BottomSheet>
         </View>
-        {footer && <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>}
-      </KeyboardAvoidingView>
+        {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+      </View>
     </Portal>
   );
 }
