@@ -1,0 +1,95 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { startServer } from '#testkit/company.js';
+import { DEMO_PASSWORD } from '../../server/src/demo/accounts.js';
+import { signInAs } from '../../server/src/demo/people.js';
+import { seedCompany } from '../../server/src/demo/seedCompany.js';
+
+const routes = new URL('../../app/src/navigators/routes/', import.meta.url);
+
+/** Every screen that the app declares, so that a new one is on the tour without being listed. */
+export function declaredScreens() {
+  const declarations = readdirSync(routes).flatMap((name) =>
+    readFileSync(new URL(name, routes), 'utf8')
+      .split(/\bname: '/)
+      .slice(1),
+  );
+  return declarations.map((text) => ({
+    name: text.slice(0, text.indexOf("'")),
+    pattern: text.match(/path: '([^']*)'/)[1],
+    isPublic: text.includes('public: true'),
+  }));
+}
+
+/** Something of each kind for the screens' links to name: the admin's own, and the first of `project`. */
+export async function thingsToOpen(admin, project) {
+  const first = async (path, query) => (await admin.get(path, query)).items[0]?.id;
+  const { today } = await admin.get('/home');
+  const { id: departmentId } = (await admin.get('/departments')).items[0];
+  const approver = (await admin.get('/approvers')).items.find(({ id }) => id !== admin.id);
+  const applicant = {
+    name: 'Fitter',
+    kind: 'employee',
+    departmentId,
+    phone: '010-0000-0000',
+    reason: 'Starting work',
+  };
+  const made = {
+    requestId: await admin.post('/signup-requests', {
+      ...applicant,
+      loginId: 'fitter',
+      password: DEMO_PASSWORD,
+    }),
+    noticeId: await admin.post('/notices', {
+      title: 'Gate 2 is closed',
+      body: 'Use the **east** gate.',
+      audience: 'all',
+    }),
+    eventId: await admin.post('/events', {
+      title: 'Stocktaking',
+      start: today,
+      end: today,
+      allDay: true,
+      audience: 'all',
+    }),
+    todoId: await admin.post('/todos', { title: 'Chase the paint certificate', due: today }),
+    approvalId: await admin.post('/approvals', {
+      ...{ type: 'draft', title: 'A second coating gauge', fields: { body: 'Ours drifts after an hour.' } },
+      approverIds: [approver.id],
+    }),
+  };
+  const path = `/projects/${project.id}`;
+  return {
+    ...Object.fromEntries(Object.entries(made).map(([name, { id }]) => [name, id])),
+    projectId: project.id,
+    userId: approver.id,
+    memberId: await first(`${path}/members`),
+    shipmentId: await first(`${path}/shipments`),
+    importId: await first(`${path}/imports`),
+    drawingId: await first(`${path}/drawings`).catch(() => undefined),
+  };
+}
+
+/** A screen's link, or null if there is nothing for it to show. */
+export function linkTo({ pattern }, things) {
+  const link = pattern.replace(/\/:\w+\?/g, '').replace(/:(\w+)/g, (_, name) => things[name]);
+  return link.includes('undefined') ? null : `/app/${link}`;
+}
+
+/** The demo company on a test server, with its `admin` and `things`. */
+export async function startDemo() {
+  const server = await startServer({ onDisk: true, postgresUrl: null });
+  await server.restart(async () => {
+    await rm(server.settings.dataDir, { recursive: true });
+    await seedCompany(server.settings);
+  });
+  const admin = await signInAs(server.url, 'admin', DEMO_PASSWORD);
+  const [project] = (await admin.get('/projects')).items;
+  return Object.assign(server, { admin, things: await thingsToOpen(admin, project) });
+}
+
+/** Runs in the page: true once a screen is drawn and nothing on it is still loading. */
+export function isSettled() {
+  const shown = (selector) => [...document.querySelectorAll(selector)].some((node) => node.checkVisibility());
+  return shown('[role=heading], h1') && !shown('[role=progressbar]:not([aria-valuenow])');
+}
