@@ -22,11 +22,10 @@ export function declaredScreens() {
 }
 
 /** Something of each kind for the screens' links to name: the admin's own, and the first of `project`. */
-export async function thingsToOpen(admin, project) {
+export async function thingsToOpen(admin, project, approver) {
   const first = async (path, query) => (await admin.get(path, query)).items[0]?.id;
   const { today } = await admin.get('/home');
   const { id: departmentId } = (await admin.get('/departments')).items[0];
-  const approver = (await admin.get('/approvers')).items.find(({ id }) => id !== admin.id);
   const applicant = {
     name: 'Fitter',
     kind: 'employee',
@@ -85,7 +84,8 @@ export async function startDemo() {
   });
   const admin = await signInAs(server.url, 'admin', DEMO_PASSWORD);
   const [project] = (await admin.get('/projects')).items;
-  return Object.assign(server, { admin, things: await thingsToOpen(admin, project) });
+  const approver = await signInAs(server.url, 'approver', DEMO_PASSWORD);
+  return Object.assign(server, { admin, things: await thingsToOpen(admin, project, approver) });
 }
 
 /** Runs in the page: true once a screen is drawn and nothing on it is still loading. */
