@@ -28,6 +28,7 @@ const project = (platform) => {
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      '^chrono-node/en$': '<rootDir>/../node_modules/chrono-node/dist/cjs/locales/en/index.js',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

@@ -25,3 +25,19 @@ export function watchState(select, listener) {
     if (seen !== previous) listener(seen, previous);
   });
 }
+
+/** Runs `start` for each person who is signed in, and what it returns when they leave. Returns the way to stop. */
+export function whileSignedIn(start) {
+  let stop = currentUser() ? start() : null;
+  const stopWatching = watchState(
+    (state) => state.session.user?.id,
+    (userId) => {
+      stop?.();
+      stop = userId ? start() : null;
+    },
+  );
+  return () => {
+    stopWatching();
+    stop?.();
+  };
+}

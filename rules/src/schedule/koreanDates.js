@@ -79,8 +79,10 @@ export const KOREAN_FORMS = [
   [word('(?:다음|담|차)\\s*주'), (today) => ({ due: weekday(today, '다음', '월') })],
   [word('월말|말일'), (today) => ({ due: lastOfMonth(today) })],
   [
-    word('(다음\\s*달\\s*|이번\\s*달\\s*)?(\\d{1,2})일'),
+    word('(다음\\s*달\\s*|이번\\s*달\\s*|\\d+월\\s*)?(\\d{1,2})일'),
+    // With a month's number, it was an impossible date above.
     (today, month, day) =>
+      !/\d/.test(month ?? '') &&
       nextDay(today, addMonths(firstOfMonth(today), month?.startsWith('다음') ? 1 : 0), Number(day), 1),
   ],
   [

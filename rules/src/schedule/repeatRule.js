@@ -48,8 +48,8 @@ export function readRule(rrule) {
     if (/^FREQ=(SECOND|MINUTE|HOUR)LY$/.test(part) || (isTimePart && value.includes(','))) {
       throw new RuleFault(`An event can repeat at most once a day, but its rule says ${part.slice(0, 40)}.`);
     }
-    // Some programs restate the time of the start.
-    if (isTimePart || name.startsWith('X-')) continue;
+    // Some programs restate the time of the start, or say "no count" with -1.
+    if (isTimePart || name.startsWith('X-') || part === 'COUNT=-1') continue;
     if (name === 'COUNT' && Number(value) > MOST_REPEATS) {
       throw new RuleFault(`A rule can count at most ${MOST_REPEATS} repeats.`);
     }

@@ -72,11 +72,19 @@ test('reads zones by Windows name, by prefix, by their own rules, and floating',
       'END:VTIMEZONE',
       vevent('windows', 'DTSTART;TZID=Pacific Standard Time:20270101T090000'),
       vevent('prefix', 'DTSTART;TZID=/mozilla.org/20050126_1/Europe/Berlin:20270102T090000'),
+      vevent('cities', 'DTSTART;TZID="(GMT+10:00) Canberra, Melbourne, Sydney":20270102T220000'),
       vevent('floating', 'DTSTART:20270103T090000'),
       vevent('own', 'DTSTART;TZID=Customized Time Zone:20270310T090000', 'RRULE:FREQ=WEEKLY;COUNT=2'),
     ),
   );
-  const expected = ['01-01T17:00Z', '01-02T08:00Z', '01-03T00:00Z', '03-10T14:00Z', '03-17T13:00Z'];
+  const expected = [
+    '01-01T17:00Z',
+    '01-02T08:00Z',
+    '01-02T11:00Z',
+    '01-03T00:00Z',
+    '03-10T14:00Z',
+    '03-17T13:00Z',
+  ];
   assert.deepEqual(
     await in2027(),
     expected.map((start) => `2027-${start}`),

@@ -3,7 +3,7 @@ import { heldTokens } from '../../api/tokens';
 import { readValue, writeValue } from '../../libs/keyValue';
 import { openLink } from '../../libs/links';
 import { systemAlerts } from '../../libs/systemAlerts';
-import { currentUser, watchState } from '../../redux/store';
+import { watchState, whileSignedIn } from '../../redux/store';
 import { sessionEnding } from '../session';
 import { alertArrived, onTopic, refreshTopic } from '../topics';
 import { backgroundCheck } from './backgroundCheck';
@@ -71,17 +71,4 @@ async function clearDevice() {
 sessionEnding.on(clearDevice);
 
 /** Delivers alerts to whoever is signed in. Returns the way to stop. */
-export function startAlerts() {
-  let stopListening = currentUser() ? listen() : null;
-  const stopWatching = watchState(
-    (state) => state.session.user?.id,
-    (userId) => {
-      stopListening?.();
-      stopListening = userId ? listen() : null;
-    },
-  );
-  return () => {
-    stopWatching();
-    stopListening?.();
-  };
-}
+export const startAlerts = () => whileSignedIn(listen);

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { coalesce } from '../../helpers/concurrency';
 import { deviceToday } from '../../helpers/schedule/deviceDays';
 import { eventReminders, todoReminders } from '../../helpers/schedule/reminderTimes';
-import { currentUser, watchState } from '../../redux/store';
+import { currentUser, whileSignedIn } from '../../redux/store';
 import { setReminders } from '../alerts/reminders';
 import { queryClient } from '../queryClient';
 import { onTopic } from '../topics';
@@ -56,17 +56,4 @@ function follow() {
 }
 
 /** Keeps the schedule of whoever is signed in ready for use without a signal. Returns the way to stop. */
-export function startSchedule() {
-  let stopFollowing = currentUser() ? follow() : null;
-  const stopWatching = watchState(
-    (state) => state.session.user?.id,
-    (userId) => {
-      stopFollowing?.();
-      stopFollowing = userId ? follow() : null;
-    },
-  );
-  return () => {
-    stopWatching();
-    stopFollowing?.();
-  };
-}
+export const startSchedule = () => whileSignedIn(follow);

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { unavailable } from '#platform/refusals.js';
 import { dateIn } from '#rules/common/dates.js';
 import { addDays, datesFrom, earlierOf, laterOf } from '#rules/schedule/days.js';
+import { calendarDate } from '#rules/schedule/events.js';
 import { clockAt, todayFor } from '../zones.js';
 import { findOccurrence, inOrder, nearestOccurrence, occurrencesIn, orderKey } from './occurrences.js';
 import { checkZone } from './settleEvent.js';
@@ -26,18 +27,30 @@ const eventsAround = (ctx, { from, to }) =>
 
 export const checkedRange = (query) => ({ ...query, timeZone: query.timeZone && checkZone(query.timeZone) });
 
+/** Fewer days where so many events repeat daily or weekly that a whole window would be far more than a page. */
+function daysToFill(limit, events) {
+  const countOf = (freq) => events.filter(({ rrule }) => rrule?.includes(freq)).length;
+  const perDay = countOf('DAILY') + countOf('WEEKLY') / 7;
+  return Math.min(WINDOW_DAYS, Math.ceil((2 * Math.max(limit, 1000)) / perDay));
+}
+
 /** One page of the occurrences in a range. A long range is read in windows, and only as far as the page goes. */
 export async function listOccurrences(ctx, { from, to, timeZone = ctx.user.timeZone, limit = 1000, cursor }) {
   const after = cursor ? Buffer.from(cursor, 'base64url').toString() : '';
   const startDate = ({ allDay, start }) => (allDay ? start : dateIn(start, timeZone));
   const found = [];
-  for (let opens = from; opens <= to && found.length <= limit; opens = addDays(opens, WINDOW_DAYS)) {
-    const window = { from: opens, to: earlierOf(to, addDays(opens, WINDOW_DAYS - 1)), timeZone };
-    if (after.slice(0, 10) > addDays(window.to, 1)) continue;
-    const fresh = occurrencesIn(await eventsAround(ctx, window).execute(), window).filter(
-      (item) => (opens === from || startDate(item) >= opens) && (!after || orderKey(item, timeZone) > after),
-    );
-    found.push(...inOrder(fresh, timeZone).slice(0, limit + 1));
+  const resumeOn = calendarDate.safeParse(after.slice(0, 10)).data;
+  for (
+    let opens = resumeOn ? laterOf(from, addDays(resumeOn, -1)) : from;
+    opens <= to && found.length <= limit;
+  ) {
+    const windowOf = (days) => ({ from: opens, to: earlierOf(to, addDays(opens, days - 1)), timeZone });
+    const events = await eventsAround(ctx, windowOf(WINDOW_DAYS)).execute();
+    const window = windowOf(daysToFill(limit, events));
+    const isFresh = (item) =>
+      (opens === from || startDate(item) >= opens) && (!after || orderKey(item, timeZone) > after);
+    found.push(...inOrder(occurrencesIn(events, window).filter(isFresh), timeZone).slice(0, limit + 1));
+    opens = addDays(window.to, 1);
   }
   const items = found.slice(0, limit);
   const last = found.length > limit && orderKey(items.at(-1), timeZone);

@@ -12,6 +12,22 @@ export function zoneNamed(name = '') {
   return names.find((candidate) => candidate && isZone(candidate));
 }
 
+/** For a name that the file never defines: "UTC+01", "(UTC-05:00) Eastern Time", or a list of cities. */
+function zoneLabelled(label) {
+  const [, sign, hours] = /^(?:UTC|GMT) ?([+-])(\d\d?)(?::?00)?$/.exec(label) ?? [];
+  // The signs of these zones are the other way round.
+  if (sign) return zoneNamed(`Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}`);
+  const places = label
+    .replace(/\(.*?\)/g, '')
+    .split(',')
+    .map((place) => place.trim());
+  const ofCity = (city) =>
+    Intl.supportedValuesOf('timeZone').find((zone) => zone.endsWith(`/${city.replaceAll(' ', '_')}`));
+  return places
+    .map((place) => ofCity(place) ?? findIana(place.replace(/ Time$/, ' Standard Time'), '001')[0])
+    .find(Boolean);
+}
+
 /** The instant at which a VTIMEZONE's clock reads a time. */
 function clockOf(definition) {
   for (const property of definition.getAllSubcomponents().flatMap((part) => part.getAllProperties('rrule'))) {
@@ -56,7 +72,11 @@ export function fileZones(calendar, preferred) {
       const definition = definitions.find((part) => plain(part.getFirstPropertyValue('tzid')) === name);
       return definition && clockOf(definition);
     });
-    if (!ownInstant) throw new Error(`The file does not define its time zone "${name}".`);
+    if (!ownInstant) {
+      const labelled = once(`label ${name}`, () => zoneLabelled(name));
+      if (!labelled) throw new Error(`The file does not define its time zone "${name}".`);
+      return labelled;
+    }
     const offset = ownInstant(clock) - Date.parse(`${clock}Z`);
     const guess = once(`${name} ${clock.slice(0, 4)} ${offset}`, () =>
       closestZone(ownInstant, clock, preferred),

@@ -144,6 +144,9 @@ function readExceptions(event, master, overrides, file) {
     if (exceptions[key] || isRuleDate(event, key)) exceptions[key] = { cancelled: true };
   }
   for (const override of overrides) {
+    if (override.getFirstProperty('recurrence-id').getParameter('range')) {
+      throw new Error('It changes "this and future" occurrences in place. Export it as two series.');
+    }
     const key = find(momentOf(override, 'recurrence-id', file, event.timeZone));
     if (isCancelled(override)) exceptions[key] = { cancelled: true };
     if (exceptions[key]?.cancelled) continue;
