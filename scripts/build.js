@@ -1,7 +1,7 @@
 // Builds the 3D page and the web app, when their sources have changed.
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { root, run, runExpo } from './run.js';
 
@@ -18,6 +18,15 @@ function filesIn(folder, skip) {
 function deferSharedScript(page) {
   const tag = /<script src="([^"]*__common-[^"]*)" defer><\/script>/;
   writeFileSync(page, readFileSync(page, 'utf8').replace(tag, '<meta name="shared-script" content="$1">'));
+}
+
+/** pdf.js, with its worker and fonts, is served as published. See app/src/libs/pdfPages.web.js. */
+function copyPdfReader(dist) {
+  const from = `${root}node_modules/pdfjs-dist`;
+  const to = `${dist}/pdfjs-${JSON.parse(readFileSync(`${from}/package.json`)).version}`;
+  const parts = ['legacy/build/pdf.min.mjs', 'legacy/build/pdf.worker.min.mjs', 'cmaps', 'standard_fonts'];
+  for (const part of [...parts, 'LICENSE'])
+    cpSync(join(from, part), join(to, basename(part)), { recursive: true });
 }
 
 function precompress(folder) {
@@ -44,6 +53,7 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== digest) {
   run('node', ['viewer/build.js']);
   runExpo(['export', '--platform', 'web']);
   deferSharedScript(`${root}app/dist/index.html`);
+  copyPdfReader(`${root}app/dist`);
   precompress(`${root}app/dist`);
   writeFileSync(stamp, digest);
 }

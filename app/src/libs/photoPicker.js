@@ -1,7 +1,11 @@
+import { LONG_EDGE } from '@portal/rules/field/schemas.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-
-export const LONG_EDGE = 2048;
+import {
+  getMediaLibraryPermissionsAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 /** A JPEG of at most 2048 px, which also turns HEIC into something every device shows, and drops the location. */
 async function shrink({ uri, fileName }) {
@@ -35,7 +39,12 @@ export async function pickPhotos({ limit = 0 } = {}) {
   );
 }
 
-/** The same from the camera. Rejects with the code `camera_denied` without permission. */
+/** Whether the person has turned photo access off. It never asks. */
+export async function isLibraryDenied() {
+  return (await getMediaLibraryPermissionsAsync()).status === 'denied';
+}
+
+/** Like `pickPhotos`, from the camera. Rejects with the code `camera_denied` without permission. */
 export async function takePhoto() {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) throw Object.assign(new Error('The camera is not allowed.'), { code: 'camera_denied' });

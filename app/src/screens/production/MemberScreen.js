@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { showActions } from '../../components/dialogs';
+import { MemberRecords } from '../../components/field/MemberRecords';
 import { Inline } from '../../components/Inline';
 import { MemberFacts, MemberRelations } from '../../components/production/MemberFacts';
 import { MemberHistory } from '../../components/production/MemberHistory';
@@ -111,6 +112,7 @@ export default function MemberScreen({ route }) {
                 <MemberRelations store={store} member={member} />
               </>
             )}
+            {project && <MemberRecords projectId={project.id} member={member} />}
             <MemberHistory member={member} record={record} shipments={store.shipments} />
           </>
         )}

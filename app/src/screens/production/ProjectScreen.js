@@ -2,6 +2,7 @@ import {
   Archive,
   ArchiveRestore,
   Box,
+  Camera,
   ChartLine,
   Ellipsis,
   FileText,
@@ -21,6 +22,8 @@ import { MemberBrowser } from '../../components/production/MemberBrowser';
 import { ProjectSummary } from '../../components/production/ProjectSummary';
 import { ScreenTiles, useScreenLinks } from '../../components/production/ScreenTiles';
 import { useProjectAbilities } from '../../components/production/useMemberActions';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
 import { joinParts } from '../../helpers/format';
 import { useAbilities } from '../../hooks/accounts/useSession';
 import { useMemberList } from '../../hooks/production/useMemberList';
@@ -92,6 +95,9 @@ export default function ProjectScreen({ route, navigation }) {
         links={[project.modelFileKey && MODEL, ...TILES, hasMembers && OVERVIEW]}
         params={params}
       />
+      <RowGroup>
+        <Row icon={Camera} title={t('field.photos')} onPress={() => navigation.navigate('Photos', params)} />
+      </RowGroup>
     </>
   );
   const whenNoMembers = {

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import staticFiles from '@fastify/static';
 
 const root = fileURLToPath(new URL('../../../../app/dist', import.meta.url));
-const HASHED = /[.-][0-9a-f]{32}\./;
+const VERSIONED = /[.-][0-9a-f]{32}\.|^pdfjs-[\d.]+\//;
 const pageOptions = { schema: { hide: true }, config: { rateLimit: false } };
 
 /** Serves the web build at /app/. Any path there that is not a file is one of the app's screens. */
@@ -13,7 +13,7 @@ export async function serveWebApp(api) {
   api.get('/app/*', pageOptions, (request, reply) => {
     const path = request.params['*'];
     const file = /\.[a-z]\w*$/.test(path) ? path : 'index.html';
-    reply.header('cache-control', HASHED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
+    reply.header('cache-control', VERSIONED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
     return reply.sendFile(file);
   });
 }

@@ -1,0 +1,11 @@
+import { api } from './client';
+
+const limit = 30;
+
+export const fieldApi = {
+  photos: (projectId, params) => api.get(`/projects/${projectId}/photos`, { limit, ...params }),
+  inspections: (memberId, params) => api.get(`/members/${memberId}/inspections`, { limit, ...params }),
+  drawings: (projectId, params) => api.get(`/projects/${projectId}/drawings`, params),
+  drawing: (id) => api.get(`/drawings/${encodeURIComponent(id)}`),
+  uploadDrawing: (projectId, file, options) => api.upload(`/projects/${projectId}/drawings`, file, options),
+};
