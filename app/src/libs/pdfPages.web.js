@@ -20,7 +20,7 @@ function loadReader() {
   return loading;
 }
 
-/** Opens a Blob, and gives `{pageCount, draw(number), close()}`. `draw` resolves to a canvas. */
+/** Opens a Blob, and gives `{pageCount, draw(number, pixelsAcross), close()}`. `draw` resolves to a canvas. */
 export async function openPdf(blob) {
   await loadReader();
   const { getDocument, GlobalWorkerOptions } = globalThis.pdfjsLib;
@@ -32,11 +32,12 @@ export async function openPdf(blob) {
     isEvalSupported: false,
   }).promise;
 
-  async function draw(number) {
+  async function draw(number, pixelsAcross) {
     const page = await pdf.getPage(number);
     // A viewport has the page's stored rotation applied.
     const { width, height } = page.getViewport({ scale: 1 });
-    const viewport = page.getViewport({ scale: LONG_EDGE / Math.max(width, height) });
+    const scale = Math.min(pixelsAcross / width, LONG_EDGE / Math.max(width, height));
+    const viewport = page.getViewport({ scale });
     const canvas = document.createElement('canvas');
     Object.assign(canvas, { width: viewport.width, height: viewport.height });
     await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { setSignal, signedInPhone, until } from './kit/phone';
 import { realServer } from './kit/server';
 
@@ -42,7 +43,7 @@ test('work queued offline outlasts a restart, uses no retries, and is sent in or
   expect(await departments()).toContain('Paint shop');
 });
 
-test('28 records with a file each and a departure happen once, with every second reply lost', async () => {
+test('28 inspections with photos and a departure happen once, with every second reply lost', async () => {
   const project = await server.addProject(3);
   const load = {
     projectId: project.id,
@@ -57,22 +58,25 @@ test('28 records with a file each and a departure happen once, with every second
     projectIds: [project.id],
   });
   const app = await signedInPhone(server, person);
+  const picture = readFileSync(`${__dirname}/../../src/assets/images/icon.png`);
   const post = (path, body) => app.enqueue({ kind: 'test.post', request: { method: 'POST', path, body } });
 
   await setSignal(server, app, false);
   for (let count = 0; count < 28; count += 1) {
-    const file = await app.enqueue(upload(app.pickedFile('evidence.txt', `file ${count}`)));
-    await post('/todos', { title: app.answerOf(file, 'key') });
+    const photos = await app.keepDraftPhotos([app.pickedFile('evidence.png', picture)]);
+    const inspection = { memberId: project.ids[0], item: `Weld ${count}`, result: 'pass', photos };
+    await app.queueInspection({ project, version: 0 }, inspection, 'B-1');
   }
   await post(`/shipments/${shipment.id}/status`, { status: 'departed' });
   await server.setFaults({ lose: 'everySecond' });
   await drained(app);
   await server.setFaults();
 
-  const keys = (await server.filesOf('evidence.txt')).map(({ key }) => key);
-  const { items: records } = await server.call(person.id, 'get', '/todos');
-  expect(keys).toHaveLength(28);
-  expect(records.map(({ title }) => title).sort()).toEqual(keys.sort());
+  const { items: photos } = await server.asAdmin('get', `/projects/${project.id}/photos`);
+  const { items: records } = await server.asAdmin('get', `/members/${project.ids[0]}/inspections`);
+  expect(photos).toHaveLength(28);
+  expect(records).toHaveLength(28);
+  for (const { item, photos: own } of records) expect(own).toMatchObject([{ caption: item }]);
   for (const id of project.ids)
     expect((await server.asAdmin('get', `/members/${id}`)).stageHistory).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import { ChevronLeft, ChevronRight, ZoomIn, ZoomOut } from 'lucide-react-native';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
 import { openPdf } from '../../libs/pdfPages.web';
 import { IconButton } from '../IconButton';
@@ -12,7 +12,7 @@ import { Text } from '../Text';
 const MOST_ZOOM = 8;
 const SCROLLER = { position: 'absolute', inset: 0, display: 'flex', overflow: 'auto' };
 
-function usePage(blob, number, onError) {
+function usePage(blob, number, pixelsAcross, onError) {
   const [pdf, setPdf] = useState(null);
   const [drawn, setDrawn] = useState(null);
 
@@ -24,17 +24,17 @@ function usePage(blob, number, onError) {
 
   useEffect(() => {
     let isWanted = true;
-    pdf?.draw(number).then(
+    pdf?.draw(number, pixelsAcross).then(
       (canvas) => isWanted && setDrawn({ number, canvas }),
       (error) => isWanted && onError(error),
     );
     return () => void (isWanted = false);
-  }, [pdf, number, onError]);
+  }, [pdf, number, pixelsAcross, onError]);
 
   return { pageCount: pdf?.pageCount, canvas: drawn?.number === number ? drawn.canvas : null };
 }
 
-/** One page at a time, drawn large enough for the zoom buttons and for the browser's own pinch. */
+/** One page at a time, drawn again for each zoom: a larger picture scaled down would lose its thin lines. */
 export function PdfView({ file, label, onError }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -42,7 +42,9 @@ export function PdfView({ file, label, onError }) {
   const [zoom, setZoom] = useState(1);
   // Reading the stored file again gives another Blob of the same bytes, which is no reason to draw again.
   const [blob] = useState(file.file);
-  const { pageCount, canvas } = usePage(blob, number, onError);
+  const { width, scale } = useWindowDimensions();
+  const pixelsAcross = width * scale * zoom;
+  const { pageCount, canvas } = usePage(blob, number, pixelsAcross, onError);
   const scroller = useRef(null);
 
   useLayoutEffect(() => {

@@ -19,13 +19,19 @@ const schema = photoInput.extend({ photos: photosInput.min(1, 'photo_needed') })
 function MemberField({ form, members }) {
   const { t } = useTranslation();
   const options = useMemo(
-    () => [
-      { value: null, label: t('field.wholeProject') },
-      ...members.map((member) => ({ value: member.id, label: pieceName(member), hint: member.profile })),
-    ],
-    [members, t],
+    () => members.map((member) => ({ value: member.id, label: pieceName(member), hint: member.profile })),
+    [members],
   );
-  return <ChoiceField form={form} name="memberId" label={t('members.one')} optional options={options} />;
+  return (
+    <ChoiceField
+      form={form}
+      name="memberId"
+      label={t('members.one')}
+      placeholder={t('field.wholeProject')}
+      optional
+      options={options}
+    />
+  );
 }
 
 function PhotoForm({ store, memberId = null, navigation }) {

@@ -18,6 +18,8 @@ const MODULES = [
   'redux/store',
   'sync/connection',
   'sync/downloads',
+  'sync/field/draftPhotos',
+  'sync/field/queueRecords',
   'sync/outbox/deliver',
   'sync/outbox/outbox',
   'sync/personal',

@@ -6,7 +6,6 @@ const COMMANDS = [
   'addPerson',
   'addProject',
   'call',
-  'filesOf',
   'takeRequests',
   'passTime',
   'renewEpoch',

@@ -20,8 +20,6 @@ const commands = {
     return { id, path, ids };
   },
   call: (userId, method, ...args) => people.get(userId)[method](...args),
-  filesOf: (name) =>
-    company.api.database.db.selectFrom('files').select('key').where('name', '=', name).execute(),
   takeRequests: () => requests.splice(0),
   passTime: (ms) => void company.clock.advance(ms),
   async renewEpoch() {

@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as picker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { PdfView } from '../../src/components/field/PdfView';
+import { PhotosField } from '../../src/components/field/PhotosField';
+import { useForm } from '../../src/hooks/useForm';
+import { renderScreen } from '../kit/renderScreen';
+
+jest.mock('react-native-pdf', () => ({ __esModule: true, default: require('react-native').View }));
+jest.mock('expo-image-picker', () => ({
+  getMediaLibraryPermissionsAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+
+const PhotoForm = () => <PhotosField form={useForm({ defaultValues: { photos: [] } })} />;
+
+function showWithLibrary(status) {
+  picker.getMediaLibraryPermissionsAsync.mockResolvedValue({ status });
+  return renderScreen(PhotoForm);
+}
+
+test("the phone's PDF view reads the kept file, checks certificates and reports a failure", async () => {
+  const onError = jest.fn();
+  await renderScreen(() => <PdfView file={{ uri: 'file:///kept' }} label="S-101" onError={onError} />);
+  const view = screen.getByLabelText('S-101');
+  expect(view.props).toMatchObject({ source: { uri: 'file:///kept' }, trustAllCerts: false });
+  view.props.onError('damaged');
+  expect(onError).toHaveBeenCalledWith('damaged');
+});
+
+test('a denied camera leads to Settings, and leaves the gallery', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await showWithLibrary('undetermined');
+  fireEvent.press(screen.getByText('Camera'));
+  fireEvent.press(await screen.findByText('Settings'));
+  expect(openSettings).toHaveBeenCalled();
+  expect(screen.getByText('Gallery')).toBeEnabled();
+});
+
+test('a denied photo library leaves only the camera', async () => {
+  await showWithLibrary('denied');
+  await screen.findByText(/only the camera/);
+  expect(screen.queryByText('Gallery')).toBeNull();
+  expect(screen.getByText('Camera')).toBeEnabled();
+});
