@@ -27,7 +27,7 @@ export function QueryList({
   onRefresh = query?.refetch,
   ...props
 }) {
-  const styles = useStyles();
+  const styles = useListStyles();
   const page = usePageStyles();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
@@ -81,7 +81,7 @@ export function QueryList({
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+export const useListStyles = makeStyles(({ colors, space, radius }) => ({
   header: { paddingBottom: space.md },
   item: { paddingHorizontal: space.lg },
   spaced: { paddingBottom: space.md },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { makeStyles } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { Divider } from '../Divider';
-import { QueryList } from '../QueryList';
+import { QueryList, useListStyles } from '../QueryList';
 import { SectionTitle } from '../SectionTitle';
 
 function cellsOf({ id, title, link, rows }) {
@@ -18,12 +18,14 @@ function cellsOf({ id, title, link, rows }) {
 
 /** A long list of `sections`, each `{id, title, link, rows}` and drawn as a titled card. Takes what `QueryList` takes. */
 export function SectionedList({ sections, renderRow, ...list }) {
-  const styles = useStyles();
+  const styles = useListStyles();
+  // The list leaves a gap after each item, which rows of one card close.
+  const joined = { marginBottom: -useTheme().space.md };
 
   function renderItem({ item: { title, link, row, section, isFirst, isLast } }) {
     if (!row) return <SectionTitle title={title} link={link} />;
     return (
-      <View style={[styles.row, isFirst && styles.first, isLast ? styles.last : styles.joined]}>
+      <View style={[styles.row, isFirst && styles.first, isLast ? styles.last : joined]}>
         {!isFirst && <Divider />}
         {renderRow(row, section)}
       </View>
@@ -39,16 +41,3 @@ export function SectionedList({ sections, renderRow, ...list }) {
     />
   );
 }
-
-const useStyles = makeStyles(({ colors, radius, space }) => ({
-  row: {
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    overflow: 'hidden',
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
-  joined: { marginBottom: -space.md },
-}));
