@@ -1,6 +1,7 @@
 import { SearchX } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toggled } from '../helpers/toggled';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { QueryState } from './QueryState';
@@ -34,9 +35,7 @@ function OpenChoices({
 
   function choose(option) {
     if (!multiple) onClose();
-    const others = chosen.filter((each) => each !== option.value);
-    const toggled = others.length < chosen.length ? others : [...chosen, option.value];
-    onChange(multiple ? toggled : option.value, option);
+    onChange(multiple ? toggled(chosen, option.value) : option.value, option);
   }
 
   function changeSearch(text) {

@@ -23,6 +23,3 @@ export function accessSummary(person) {
 export const lockEndTime = (instant) => formatTime(Math.ceil(Date.parse(instant) / 60_000) * 60_000);
 
 export const namedOptions = (units = []) => units.map(({ id, name }) => ({ value: id, label: name }));
-
-export const toggled = (list, item) =>
-  list.includes(item) ? list.filter((each) => each !== item) : [...list, item];

@@ -6,7 +6,8 @@ import {
   presetsFor,
 } from '@portal/rules/accounts/roles.js';
 import { useTranslation } from 'react-i18next';
-import { namedOptions, roleHint, roleName, toggled } from '../../helpers/accounts';
+import { namedOptions, roleHint, roleName } from '../../helpers/accounts';
+import { toggled } from '../../helpers/toggled';
 import { useUnits } from '../../hooks/accounts/useOrganisation';
 import { useSession } from '../../hooks/accounts/useSession';
 import { useField } from '../../hooks/useField';

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { toggled } from '../../helpers/accounts';
+import { toggled } from '../../helpers/toggled';
 import { useField } from '../../hooks/useField';
 import { Chip } from '../Chip';
 import { ChoiceField } from '../form/ChoiceField';

@@ -1,8 +1,8 @@
 import { MOST_ITEMS } from '@portal/rules/approvals/schemas.js';
-import dayjs from 'dayjs';
 import { Plus, Trash2 } from 'lucide-react-native';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { deviceToday } from '../../helpers/schedule/deviceDays';
 import { useAbilities } from '../../hooks/accounts/useSession';
 import { useProjects } from '../../hooks/production/useProjects';
 import { makeStyles } from '../../hooks/useTheme';
@@ -71,7 +71,7 @@ export function MaterialFields({ form }) {
               <NumberField {...field('qty')} style={styles.half} />
               <TextField {...field('unit')} autoCapitalize="none" style={styles.half} />
             </Inline>
-            <DateField {...field('neededBy')} min={dayjs().format('YYYY-MM-DD')} />
+            <DateField {...field('neededBy')} min={deviceToday()} />
           </Card>
         );
       })}

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { deviceToday } from '../../helpers/schedule/deviceDays';
 import { DateField } from '../form/DateField';
 import { TimeField } from '../form/TimeField';
 import { ToggleField } from '../form/ToggleField';
@@ -17,7 +17,7 @@ export function NoticeOptions({ form, published }) {
   useEffect(() => {
     if (published && later) setValue('later', false);
   }, [published, later, setValue]);
-  const today = dayjs().format('YYYY-MM-DD');
+  const today = deviceToday();
   const toggle = (name) => (
     <ToggleField
       form={form}

@@ -3,6 +3,7 @@ import { attachmentsInput } from '@portal/rules/common/files.js';
 import { noticeFields } from '@portal/rules/notices/schemas.js';
 import dayjs from 'dayjs';
 import { z } from 'zod';
+import { deviceDate } from '../schedule/deviceDays';
 
 const { title, body, pinned, pinnedUntil, needsConfirmation } = noticeFields;
 
@@ -48,7 +49,7 @@ export function noticeFormValues(notice = BLANK) {
   return {
     ...Object.fromEntries(Object.keys(BLANK).map((name) => [name, notice[name]])),
     later: Boolean(notice.publishAt),
-    publishDate: moment.format('YYYY-MM-DD'),
+    publishDate: deviceDate(moment),
     publishTime: moment.format('HH:mm'),
     announceAgain: false,
   };

@@ -4,6 +4,7 @@ import { getCalendars } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { alertsApi } from '../../api/alertsApi';
 import { coalesce } from '../../helpers/concurrency';
+import { deviceToday } from '../../helpers/schedule/deviceDays';
 import { systemAlerts } from '../../libs/systemAlerts';
 import { onTopic, refreshTopic } from '../../sync/topics';
 
@@ -11,7 +12,6 @@ import { onTopic, refreshTopic } from '../../sync/topics';
 const BADGE_TOPICS = ['approvals', 'notices', 'notifications'];
 const CARD_TOPICS = ['lessons', 'events', 'todos', 'projects', 'leave'];
 
-const deviceToday = () => dayjs().format('YYYY-MM-DD');
 const HOME = {
   queryKey: ['home'],
   queryFn: () => alertsApi.home({ today: deviceToday(), timeZone: getCalendars()[0]?.timeZone }),

@@ -1,10 +1,9 @@
 import { idsOf } from '@portal/rules/production/steps.js';
 import { useMemo, useState } from 'react';
+import { toggled } from '../../helpers/toggled';
 import { membersNamed } from '../../sync/production/pendingChanges';
 import { findMembers } from '../../sync/production/findMembers';
 
-const toggled = (list, item) =>
-  list.includes(item) ? list.filter((each) => each !== item) : [...list, item];
 const serialsOf = (members) => members.map((member) => member.serial);
 
 const OPENING = {

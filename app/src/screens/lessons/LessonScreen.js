@@ -1,5 +1,4 @@
 import { answersInput, QUESTIONS } from '@portal/rules/lessons/lessons.js';
-import dayjs from 'dayjs';
 import { BookOpen, Flame } from 'lucide-react-native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -14,6 +13,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { formatLongDate, joinParts } from '../../helpers/format';
+import { deviceToday } from '../../helpers/schedule/deviceDays';
 import { useLesson, useSubmitQuiz } from '../../hooks/lessons/useLessons';
 import { useForm } from '../../hooks/useForm';
 import { makeStyles } from '../../hooks/useTheme';
@@ -34,7 +34,7 @@ function Lesson({ lesson }) {
 
 export default function LessonScreen() {
   const { t } = useTranslation();
-  const [date] = useState(() => dayjs().format('YYYY-MM-DD'));
+  const [date] = useState(deviceToday);
   const query = useLesson(date);
   const submit = useSubmitQuiz();
   const form = useForm({

@@ -1,8 +1,8 @@
 import { loadSecret, sameSecret, signatureOf } from '#platform/secrets.js';
+import { DAY_MS } from '#rules/schedule/days.js';
 
 // No 0, O, 1 or I: a code is read from one screen and typed on another.
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-const DAY_MS = 24 * 3600_000;
 
 export const RESET_CODE_MS = 2 * DAY_MS;
 export const FIRST_CODE_MS = 14 * DAY_MS;

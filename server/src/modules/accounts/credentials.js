@@ -1,6 +1,7 @@
 import { againstRule, forbidden, invalidField, notSignedIn } from '#platform/refusals.js';
 import { isCompanyAdmin, resetObstacle } from '#rules/accounts/roles.js';
 import { loginKeyOf } from '#rules/accounts/schemas.js';
+import { DAY_MS } from '#rules/schedule/days.js';
 import { audit } from './audit.js';
 import { codeSpeller, RESET_CODE_MS, sameCode } from './codes.js';
 import { attempt, clearFailures, countAttempt } from './lockout.js';
@@ -10,7 +11,7 @@ import { endSessions } from './sessions.js';
 import { checkPassword } from './signIn.js';
 import { readUser } from './users.js';
 
-const STILL_SENIOR_MS = 30 * 24 * 3600_000;
+const STILL_SENIOR_MS = 30 * DAY_MS;
 
 /** Replaces a person's password with a one-time code, and signs them out everywhere. */
 export async function issueCode(ctx, { id: userId, loginId }) {

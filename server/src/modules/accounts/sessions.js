@@ -1,8 +1,9 @@
 import { notSignedIn } from '#platform/refusals.js';
 import { loadSecret, sameSecret, signatureOf } from '#platform/secrets.js';
+import { DAY_MS } from '#rules/schedule/days.js';
 import { readMe } from './users.js';
 
-const IDLE_MS = 60 * 24 * 3600_000;
+const IDLE_MS = 60 * DAY_MS;
 
 /** A refresh token is a session, a generation and a signature of both, so no token is stored. */
 export async function openSessions(api) {

@@ -1,8 +1,8 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { DAY_MS } from '#rules/schedule/days.js';
 
-const DAY_MS = 24 * 3600_000;
 // A device may be away for as long as its sign-in lasts, and still repeat a write or attach an upload.
 const DEVICE_AWAY_DAYS = 90;
 

@@ -1,4 +1,5 @@
 import { DATE_ORDERS } from '#rules/common/tables.js';
+import { DAY_MS } from '#rules/schedule/days.js';
 import { dateText } from './cells.js';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(
@@ -11,7 +12,6 @@ const LONGEST = 60;
 
 // A spreadsheet keeps a date as days since 1899-12-30, and shows that number once its format is lost.
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 function dayOf(yearText, month, day) {
   if (![2, 4].includes(yearText.length)) return undefined;

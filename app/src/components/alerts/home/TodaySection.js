@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
+import { deviceDate } from '../../../helpers/schedule/deviceDays';
 import { useHasScreen } from '../../../hooks/useScreens';
 import { openLink } from '../../../libs/links';
 import { Button } from '../../Button';
@@ -24,7 +25,7 @@ export function TodaySection({ home, now, outdated }) {
   if (!useHasScreen('Schedule')) return null;
   const items = outdated ? [] : home.todayItems;
   const shown = itemsToShow(items, now);
-  const openDay = () => openLink(`/schedule?view=day&date=${now.format('YYYY-MM-DD')}`);
+  const openDay = () => openLink(`/schedule?view=day&date=${deviceDate(now)}`);
   return (
     <>
       <SectionTitle title={t('home.today')} link={{ label: t('home.schedule'), onPress: openDay }} />
