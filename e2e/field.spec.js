@@ -42,6 +42,7 @@ test('Acceptance check 7: Offline photos', async ({ company, page }) => {
   await page.getByLabel('Caption').fill('Base plate');
   await button(page, 'Save').click();
   await expect(text(page, 'Queued')).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(memberPath));
   await page.reload();
   await expect(text(page, 'Queued')).toBeVisible();
 
