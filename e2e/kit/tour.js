@@ -65,7 +65,7 @@ export async function thingsToOpen(admin, project, approver) {
     memberId: await first(`${path}/members`),
     shipmentId: await first(`${path}/shipments`),
     importId: await first(`${path}/imports`),
-    drawingId: await first(`${path}/drawings`).catch(() => undefined),
+    drawingId: await first(`${path}/drawings`),
   };
 }
 

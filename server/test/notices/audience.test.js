@@ -26,6 +26,8 @@ before(async () => {
     // Given the project, which does not list their company.
     painter: await addPerson({ partnerCompanyId: painters.id, projectIds }),
   };
+  // The admin was alerted to each sign-up above.
+  await company.api.database.db.deleteFrom('alerts').execute();
   for (const [name, person] of Object.entries(people)) live[name] = await listenAs(company.url, person);
 });
 

@@ -50,6 +50,11 @@ test('input past each limit is refused by name, under a cap on memory and time',
     [imports, 500, { name: 'job.ifc', head: 'ISO-10303-21;' }],
     [imports, 20, { name: 'list.csv', head: 'Mark,Weight\n' }],
     ['/events/import', 20, { name: 'year.ics', fields: { audience: 'all' } }],
+    [
+      `/projects/${id}/drawings`,
+      100,
+      { name: 'plan.pdf', head: '%PDF-1.4', fields: { drawingNo: 'S-1', revision: 'A' } },
+    ],
     ['/files', 20, { name: 'quote.txt' }],
   ]) {
     await t.test(`${file.name} one byte over ${limitMb} MB`, capped, async () => {
