@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { lockFolder } from '../folderLock.js';
@@ -58,6 +59,8 @@ export function connectDatabase({ databaseUrl, dataDir, inMemory }, log) {
   }
 
   async function close() {
+    // An ending pool never answers those who still wait for a connection, and they would wait for ever.
+    while (pool.waitingCount > 0) await sleep(10);
     await pool.end();
     await embedded?.close();
     unlock?.();
