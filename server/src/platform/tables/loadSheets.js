@@ -1,4 +1,4 @@
-import { finished } from 'node:stream/promises';
+import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import chardet from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
@@ -7,6 +7,7 @@ import Papa from 'papaparse';
 import yauzl from 'yauzl';
 import { MB } from '#rules/common/files.js';
 import { invalid, Refusal, tooLarge } from '../refusals.js';
+import { restoreShownCells } from './cellFormats.js';
 import { LINES_SEARCHED } from './headings.js';
 import { badRows, rowProblem } from './remarks.js';
 
@@ -22,8 +23,8 @@ const notATable = (found) =>
     { found },
   );
 
-/** Unpacks without keeping anything, and yauzl stops an entry that is larger than it says. */
-async function checkUnpackedSize(bytes) {
+/** The archive's files by path, within the limit: yauzl stops an entry that is larger than it says. */
+async function unpack(bytes) {
   const zip = await promisify(yauzl.fromBuffer)(bytes, { lazyEntries: false });
   const entries = [];
   await new Promise((resolve, reject) =>
@@ -41,15 +42,18 @@ async function checkUnpackedSize(bytes) {
       },
     );
   }
-  for (const entry of entries)
-    await finished((await promisify(zip.openReadStream.bind(zip))(entry)).resume());
+  const open = promisify(zip.openReadStream.bind(zip));
+  const parts = new Map();
+  for (const entry of entries) parts.set(entry.fileName, await buffer(await open(entry)));
+  return parts;
 }
 
 async function workbookSheets(bytes) {
   try {
-    await checkUnpackedSize(bytes);
+    const parts = await unpack(bytes);
     const { default: readWorkbook } = await import('read-excel-file/node');
     const sheets = await readWorkbook(bytes);
+    restoreShownCells(sheets, parts);
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       head: data.slice(0, LINES_SEARCHED),

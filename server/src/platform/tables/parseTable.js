@@ -2,7 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { MB } from '#rules/common/files.js';
 import { MAX_TABLE_BYTES, MAX_TABLE_ROWS } from '#rules/common/tables.js';
 import { invalid, tooLarge } from '../refusals.js';
-import { cellText } from './cells.js';
+import { cellText, shownText } from './cells.js';
 import { findHeadings, signatureOf, unitOfHeading } from './headings.js';
 import { loadSheets } from './loadSheets.js';
 import { MOST_PROBLEMS_LISTED, rowProblem, tableWarning } from './remarks.js';
@@ -110,7 +110,7 @@ function describeColumns({ headings }, columns, data) {
   const sample = data.slice(0, 50);
   return headings.map((heading, index) => {
     const { field, unit } = columns.find((column) => column.index === index) ?? {};
-    const examples = [...new Set(sample.map(({ cells }) => quote(cells[index])).filter(Boolean))];
+    const examples = [...new Set(sample.map(({ cells }) => quote(shownText(cells[index]))).filter(Boolean))];
     return {
       heading: heading.replace(/\s+/g, ' ').toWellFormed(),
       examples: examples.slice(0, EXAMPLES),

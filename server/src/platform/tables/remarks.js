@@ -8,6 +8,7 @@ const MESSAGES = {
   cell_too_long: ({ column, limit }) => `${column} is longer than ${limit} characters`,
   cell_unreadable: (cell) => `${quoted(cell)} has unreadable characters. Save the file as xlsx or UTF-8`,
   cell_became_date: (cell) => `the spreadsheet turned ${quoted(cell)} into a date. Type it again as text`,
+  formula_error: (cell) => `${quoted(cell)} is a formula's error. Correct the formula, or type the value`,
   not_a_number: (cell) => `${quoted(cell)} is not a number`,
   not_whole: (cell) => `${quoted(cell)} is not a whole number`,
   below_limit: (cell) => `${quoted(cell)} is ${cell.limit === 0 ? 'negative' : `less than ${cell.limit}`}`,

@@ -1,10 +1,12 @@
 import { DATE_ORDERS, DECIMAL_MARKS } from '#rules/common/tables.js';
-import { cellText, COUNT_WORDS, unitNamed, wordKey } from './cells.js';
+import { cellText, COUNT_WORDS, isNumberCell, shownText, unitNamed, wordKey } from './cells.js';
 import { readDate } from './dates.js';
 import { readNumber } from './numbers.js';
 
 const DEFAULT_LONGEST = 200;
 const NOTHING = /^([-–—]+|n\/?a|null|tb[acd]|미정|없음)$/i;
+// What a failed formula shows, in a workbook and in a CSV saved from one.
+const FORMULA_ERROR = /^#(N\/A|NAME\?|GETTING_DATA|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!)$/;
 // A mark that text was decoded wrongly, or a control character that no database or workbook takes.
 const UNREADABLE = /[\ufffd\p{Cs}]|(?![\t\n\r])\p{Cc}/u;
 
@@ -85,7 +87,7 @@ export function withReaders(columns, rows, { choices, separator }) {
     const evidence = [ownFit, conventions.filter((one) => peers.every((fit) => fit.includes(one)))];
 
     return (cell, text) => {
-      if (typeof cell === 'number' && isNumeric(column.field)) return checkedNumber(column, Number(text));
+      if (isNumberCell(cell) && isNumeric(column.field)) return checkedNumber(column, Number(text));
       const { readings, suffix } = read(text);
       let possible = Object.keys(readings);
       const meanings = () => [...new Set(possible.map((convention) => readings[convention]))];
@@ -110,12 +112,13 @@ export function withReaders(columns, rows, { choices, separator }) {
 
   const readers = columns.map((column, at) => {
     const { field } = column;
-    let readFilled = (cell, text) => textValue(field, cell, text);
+    let readFilled = (cell) => textValue(field, cell, shownText(cell));
     if (field.type === 'choice') readFilled = choiceReader(field);
     if (fitting[at]) readFilled = conventionalReader(column, fitting[at]);
 
     function read(cell) {
       const text = cellText(cell);
+      if (FORMULA_ERROR.test(text)) return fault('formula_error');
       if (text !== '' && (field.type === 'text' || !NOTHING.test(text))) return readFilled(cell, text);
       return field.required || field.filled ? fault('cell_empty') : { value: null };
     }
