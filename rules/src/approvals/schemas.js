@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, plainDate, requiredText, text } from '../common/fields.js';
+import { id, instant, orDefault, plainDate, requiredText, text } from '../common/fields.js';
 import { attachmentKeys, fileSchema } from '../common/files.js';
 import { daysBetween } from '../schedule/days.js';
 import { MOST_STEPS } from './line.js';
@@ -47,7 +47,7 @@ export const requestOf = (type) =>
       .min(1)
       .max(MOST_STEPS)
       .refine((ids) => new Set(ids).size === ids.length, 'Each approver can be on the line once.'),
-    attachmentKeys: attachmentKeys.default([]),
+    attachmentKeys: orDefault(attachmentKeys, []),
   });
 
 export const approvalInput = z.discriminatedUnion('type', TYPES.map(requestOf));

@@ -9,6 +9,9 @@ export const plainDate = z.iso.date();
 export const text = (longest) => z.string().trim().normalize().max(longest);
 export const requiredText = (longest) => text(longest).min(1);
 
+/** An optional field. Many programs send null for what they leave out, so that means the same. */
+export const orDefault = (schema, fallback) => schema.nullish().transform((value) => value ?? fallback);
+
 /** A yes or no in a query string or a multipart field. */
 export const flag = z.stringbool();
 

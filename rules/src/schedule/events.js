@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { audienceFields, AUDIENCES, checkAudience } from '../common/audience.js';
-import { flag, id, instant, pageQuery, plainDate, requiredText, text } from '../common/fields.js';
+import { flag, id, instant, pageQuery, orDefault, plainDate, requiredText, text } from '../common/fields.js';
 import { MB } from '../common/files.js';
 import { daysBetween } from './days.js';
 
@@ -42,7 +42,7 @@ export const newEventSchema = z
   .object(eventFields)
   .partial()
   .required({ title: true, start: true, end: true, audience: true })
-  .extend({ notify })
+  .extend({ dayOff: orDefault(eventFields.dayOff, false), notify })
   .superRefine(checkAudience);
 
 const scopeFields = {

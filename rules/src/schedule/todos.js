@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, requiredText, text } from '../common/fields.js';
+import { id, instant, orDefault, requiredText, text } from '../common/fields.js';
 import { calendarDate, reminderMinutes } from './events.js';
 
 export const MOST_STEPS = 100;
@@ -35,7 +35,9 @@ const todoFields = {
 };
 
 export const todoChangesSchema = z.object(todoFields).partial();
-export const newTodoSchema = todoChangesSchema.required({ title: true });
+export const newTodoSchema = todoChangesSchema
+  .required({ title: true })
+  .extend({ done: orDefault(todoFields.done, false) });
 
 /** A to-do as devices and the server exchange it, to be merged. */
 export const todoStateSchema = z.object({
