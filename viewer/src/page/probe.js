@@ -7,6 +7,8 @@ const DETAILS = {
   rest: { pixels: REST_PIXELS },
   moving: MOTION_DETAILS.at(-1),
   full: { pixels: REST_PIXELS, full: true },
+  // Too coarse for anyone, to show that the comparison with the full geometry can fail.
+  crude: { pixels: 32 },
 };
 
 /** What tests and benchmarks use to drive the page frame by frame. Points are relative to the model's origin. */
