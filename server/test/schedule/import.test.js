@@ -144,3 +144,24 @@ test('a broken file names its fault and imports nothing', async () => {
   }
   assert.deepEqual(await in2027(), []);
 });
+
+test('the same calendar for a second department leaves the first its days off', async () => {
+  const lines = [
+    'BEGIN:VEVENT',
+    'UID:shutdown',
+    'SUMMARY:Shutdown',
+    'DTSTART;VALUE=DATE:20330502',
+    'END:VEVENT',
+  ];
+  const file = { name: 'shutdown.ics', bytes: ['BEGIN:VCALENDAR', ...lines, 'END:VCALENDAR'].join('\r\n') };
+  const people = [];
+  for (const name of ['Cutting', 'Painting']) {
+    const { id: departmentId } = await admin.post('/departments', { name });
+    people.push(await company.addPerson({ departmentId }));
+    await admin.upload('/events/import', file, { audience: 'department', departmentId, dayOff: true });
+  }
+  for (const person of people) {
+    const { items } = await person.get('/events', { from: '2033-05-02', to: '2033-05-02' });
+    assert.equal(items.filter(({ title }) => title === 'Shutdown').length, 1);
+  }
+});

@@ -16,6 +16,12 @@ const removeEvents = (ctx, ids) =>
     .where(sql`id = any (${ids})`)
     .execute();
 
+/** The same file for another department, project or company is a second copy, and takes nothing from the first. */
+const notForOthersThan = ({ audience, departmentId, projectId, partnerCompanyId }) => sql`
+  coalesce(department_id = ${departmentId}, true) and coalesce(project_id = ${projectId}, true)
+  and coalesce(partner_company_id = ${partnerCompanyId}, true)
+  and ('all' in (audience, ${audience}) or (audience = 'partners') = (${audience} = 'partners'))`;
+
 /** Adds a file's events, and replaces those of the caller's that came from it before. */
 export async function storeImport(ctx, { events, withdrawnUids, privateCount, name }, audience) {
   await sql`select pg_advisory_xact_lock(hashtextextended('calendar import', 0))`.execute(ctx.db);
@@ -23,6 +29,7 @@ export async function storeImport(ctx, { events, withdrawnUids, privateCount, na
     .selectFrom('events')
     .select([...EVENT_COLUMNS, 'importUid', 'importName', 'editorIds'])
     .where(sql`import_uid = any (${[...events.map((event) => event.importUid), ...withdrawnUids]})`)
+    .where(notForOthersThan(audience))
     .orderBy('createdAt', 'desc')
     .execute();
   // A series that was split here has several rows. Its first keeps the id, and the file replaces the rest.
