@@ -173,7 +173,7 @@ test('a foreman finds members, moves them, undoes, goes back and holds', async (
     await giveReason(page, 'Wrong primer', 'Put on hold');
     await button(page, 'Back').click();
     await expectAccessible(page);
-    await button(page, 'Overview').click();
+    await button(page, /shipped by count/).click();
     await expect(text(page, 'Wrong primer')).toBeVisible();
     await expectAccessible(page);
     for (const [figure, members] of [

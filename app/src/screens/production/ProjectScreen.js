@@ -91,10 +91,7 @@ export default function ProjectScreen({ route, navigation }) {
           onOpen={() => navigation.navigate(OVERVIEW.screen, params)}
         />
       )}
-      <ScreenTiles
-        links={[project.modelFileKey && MODEL, ...TILES, hasMembers && OVERVIEW]}
-        params={params}
-      />
+      <ScreenTiles links={[project.modelFileKey && MODEL, ...TILES]} params={params} />
       <RowGroup>
         <Row icon={Camera} title={t('field.photos')} onPress={() => navigation.navigate('Photos', params)} />
       </RowGroup>
