@@ -38,7 +38,8 @@ export function sharedCounters(db) {
     scope = '';
 
     incr(key, done, windowMs, max) {
-      count(this.scope + key, windowMs, max).then((state) => done(null, state), done);
+      // With the limit in the key, blocks claimed under a higher one do not use up a lower one.
+      count(`${this.scope}${max} ${key}`, windowMs, max).then((state) => done(null, state), done);
     }
 
     /** A route with a limit of its own counts apart. */
