@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { backupName, takeBackup } from './backup/takeBackup.js';
 import { migrate } from './database/migrate.js';
 import { transactionRunner } from './database/transactions.js';
@@ -25,7 +26,14 @@ export async function openPlatform(api, settings, clock) {
   if (database.embedded) api.addHook('onClose', scheduleUpkeep(database.db, log));
 
   const jobs = createJobs({ database, log });
-  api.addHook('onReady', jobs.start);
+  api.addHook('onReady', async () => {
+    if (database.embedded) return jobs.start();
+    // Processes that start together would deadlock while making the queues, so they take turns.
+    await database.db.transaction().execute(async (db) => {
+      await sql`select pg_advisory_xact_lock(hashtextextended('job queues', 0))`.execute(db);
+      await jobs.start();
+    });
+  });
   api.addHook('onClose', async () => jobs.stop());
 
   const live = createLive(api.server, async (token) => {
