@@ -9,9 +9,19 @@ const MOST_REVIVALS = 40;
 export function createJobs({ database, log }) {
   const handlers = new Map();
   const runningIds = new Set();
-  const report = (error) => log.error({ err: error }, 'job queue');
-  const boss = new PgBoss({ db: { executeSql: database.query } }).on('error', report);
+  let state = 'starting';
   let heartbeat;
+  const report = (error) => state !== 'stopped' && log.error({ err: error }, 'job queue');
+
+  // pg-boss does not wait for a job's outcome to be saved, so a failure there would end the process.
+  // The job stays active instead, and is revived.
+  const executeSql = (text, values) =>
+    database.query(text, values).catch((error) => {
+      if (state === 'starting') throw error;
+      report(error);
+      return {};
+    });
+  const boss = new PgBoss({ db: { executeSql } }).on('error', report);
 
   async function run(name, data) {
     try {
@@ -77,10 +87,12 @@ export function createJobs({ database, log }) {
         await boss.send(name, data, { id, startAfter });
         await database.db.deleteFrom('restoredJobs').where('id', '=', id).execute();
       }
+      state = 'running';
     },
     async stop() {
       clearInterval(heartbeat);
       await boss.stop({ timeout: 5000 });
+      state = 'stopped';
     },
   };
 }
