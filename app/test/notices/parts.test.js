@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Image, Linking } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, Image, Linking } from 'react-native';
 import { PictureViewer } from '../../src/components/attachments/PictureViewer';
 import FormattedText from '../../src/components/notices/FormattedText';
 import { alertLine } from '../../src/helpers/alertText';
@@ -38,11 +38,17 @@ test('a link that hides its address shows it before opening', async () => {
   expect(openURL).toHaveBeenCalledWith('https://a.example/f');
 });
 
-test('the full view opens at the chosen picture', async () => {
-  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation((_uri, _headers, give) => give(800, 600));
+test('the full view opens at the chosen picture, and fits it again when the phone is turned', async () => {
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, give) => give(800, 600));
+  const turnTo = (width, height) =>
+    act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
   const pictures = ['a.jpg', 'b.jpg'].map((name) => ({ name, uri: `file:///${name}` }));
   await renderScreen(() => <PictureViewer pictures={pictures} index={1} onClose={() => {}} />);
   expect(await screen.findByText('2 / 2 · b.jpg')).toBeTruthy();
+  turnTo(400, 900);
+  expect(screen.getByLabelText('b.jpg')).toHaveStyle({ width: 400, height: 300 });
+  turnTo(900, 450);
+  expect(screen.getByLabelText('b.jpg')).toHaveStyle({ width: 600, height: 450 });
 });
 
 test('an alert of a kind that this app does not know is named by its category', () => {

@@ -12,9 +12,10 @@ import { Text } from '../Text';
 export function PictureBar({ pictures, index, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
   const picture = pictures[index];
   return (
-    <Inline style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
+    <Inline style={[styles.bar, { paddingTop: top, marginLeft: left, marginRight: right }]}>
       <IconButton icon={X} color="onStrip" label={t('common.close')} onPress={onClose} />
       <Text variant="label" color="onStrip" align="center" numberOfLines={1} style={styles.name}>
         {pictures.length > 1 ? `${index + 1} / ${pictures.length} · ${picture.name}` : picture.name}
