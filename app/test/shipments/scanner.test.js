@@ -38,6 +38,18 @@ test('a denied camera says so, and is checked again on return from Settings', ()
   expect(readAgain).toHaveBeenCalledTimes(1);
 });
 
+test('a camera that another app held is tried again, and one that iOS restarted stays in view', () => {
+  const { onTrouble } = openCamera(true);
+  const first = screen.UNSAFE_getByType(CameraView);
+  first.props.onMountError({ message: 'Camera session was reset' });
+  expect(onTrouble.mock.calls).toEqual([[null]]);
+
+  first.props.onMountError({ message: 'Camera could not be started' });
+  act(() => void AppState.addEventListener.mock.lastCall[1]('active'));
+  expect(onTrouble.mock.calls).toEqual([[null], ['missing'], [null]]);
+  expect(screen.UNSAFE_getByType(CameraView) === first).toBe(false);
+});
+
 test('each result of a scan has a buzz of its own', async () => {
   await Promise.all(['done', 'already', 'warning', 'wrong'].map(buzz));
   expect(haptics.notificationAsync.mock.calls.flat()).toEqual(['success', 'warning', 'error']);
