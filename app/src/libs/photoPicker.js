@@ -2,6 +2,7 @@ import { LONG_EDGE } from '@portal/rules/field/schemas.js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -49,4 +50,9 @@ export async function takePhoto() {
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) throw Object.assign(new Error('The camera is not allowed.'), { code: 'camera_denied' });
   return shrinkAll(await launchCameraAsync({ mediaTypes: ['images'] }));
+}
+
+/** Android may close the app while its camera or gallery is open. This gives, once, what was picked then. */
+export async function interruptedPhotos() {
+  return shrinkAll((await getPendingResultAsync()) ?? {});
 }

@@ -9,7 +9,17 @@ import { renderScreen } from '../kit/renderScreen';
 jest.mock('react-native-pdf', () => ({ __esModule: true, default: require('react-native').View }));
 jest.mock('expo-image-picker', () => ({
   getMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+jest.mock('expo-image-manipulator', () => {
+  const image = { width: 800, height: 600, saveAsync: async () => ({ uri: 'file:///small.jpg' }) };
+  return { SaveFormat: {}, ImageManipulator: { manipulate: () => ({ renderAsync: async () => image }) } };
+});
+jest.mock('../../src/sync/field/draftPhotos', () => ({
+  keepDraftPhotos: async (picked) => picked.map((file) => ({ id: file.uri })),
+  dropDraftPhotos() {},
+  openDraftPhoto: async ({ id }) => ({ uri: id }),
 }));
 
 const PhotoForm = () => <PhotosField form={useForm({ defaultValues: { photos: [] } })} />;
@@ -42,4 +52,14 @@ test('a denied photo library leaves only the camera', async () => {
   await screen.findByText(/only the camera/);
   expect(screen.queryByText('Gallery')).toBeNull();
   expect(screen.getByText('Camera')).toBeEnabled();
+});
+
+test('a photo taken while the system had closed the app is offered to the next form', async () => {
+  picker.getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: 'file:///shot' }] });
+  await showWithLibrary('granted');
+  const offer = await screen.findByText('Add here');
+  expect(screen.queryByText('Photo 1')).toBeNull();
+  fireEvent.press(offer);
+  await screen.findByText('Photo 1');
+  expect(screen.queryByText('Add here')).toBeNull();
 });

@@ -6,7 +6,7 @@ import { Linking } from 'react-native';
 import { z } from 'zod';
 import { useLocalPicture } from '../../hooks/field/useRecords';
 import { useField } from '../../hooks/useField';
-import { isLibraryDenied, pickPhotos, takePhoto } from '../../libs/photoPicker';
+import { interruptedPhotos, isLibraryDenied, pickPhotos, takePhoto } from '../../libs/photoPicker';
 import { showError } from '../../libs/toast';
 import { dropDraftPhotos, keepDraftPhotos, openDraftPhoto } from '../../sync/field/draftPhotos';
 import { Banner } from '../Banner';
@@ -39,10 +39,12 @@ export function PhotosField({ form, optional }) {
   const { value: photos, onChange, error } = useField(form, 'photos');
   const [denied, setDenied] = useState({});
   const [busy, setBusy] = useState(null);
+  const [interrupted, setInterrupted] = useState([]);
   const room = MAX_ATTACHMENTS - photos.length;
 
   useEffect(() => {
     isLibraryDenied().then((library) => setDenied((was) => ({ ...was, library })), showError);
+    interruptedPhotos().then(setInterrupted, showError);
   }, []);
 
   // Whether one was removed or the whole draft discarded, its file goes too.
@@ -77,6 +79,14 @@ export function PhotosField({ form, optional }) {
       onPress={() => add(title, pick)}
     />
   );
+  // Offered and not added, since they may have been meant for another member.
+  const recover = {
+    label: t('field.addInterrupted'),
+    onPress() {
+      setInterrupted([]);
+      add(t('attachments.camera'), () => interrupted);
+    },
+  };
   const settings = { label: t('attachments.settings'), onPress: () => Linking.openSettings() };
 
   return (
@@ -88,6 +98,9 @@ export function PhotosField({ form, optional }) {
     >
       {denied.camera && <Banner tone="warning" message={t('errors.camera_denied')} action={settings} />}
       {denied.library && <Banner message={t('field.libraryDenied')} action={settings} />}
+      {interrupted.length > 0 && (
+        <Banner message={t('field.interrupted', { count: interrupted.length })} action={recover} />
+      )}
       <RowGroup>
         {photos.map((photo, place) => (
           <DraftPhoto
