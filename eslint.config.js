@@ -37,6 +37,13 @@ const zones = [
   { target: ['app/src', 'viewer/src'], from: 'server', message: 'Share code through rules/.' },
 ];
 
+const NOT_ON_HERMES = [
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  ...['toSorted', 'groupBy', 'fromAsync'].map((property) => ({ property })),
+].map((member) => ({ ...member, message: 'A phone runs Hermes, which may lack this.' }));
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', '.cache/', 'app/android/', 'app/ios/', '*data/', 'test-results/'] },
   js.configs.recommended,
@@ -99,6 +106,12 @@ export default [
         },
       ],
     },
+  },
+  {
+    // The tests and the web build run on V8, so nothing else would notice these.
+    files: ['app/src/**/*.js', 'rules/src/**/*.js'],
+    ignores: ['**/*.web.js'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_ON_HERMES] },
   },
   { files: ['app/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ];
