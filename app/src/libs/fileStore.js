@@ -1,13 +1,28 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+const ROOT = 'portal';
 
 // Under documents, because the system empties its cache folder without asking.
-const fileAt = (path) => new File(Paths.document, 'portal', path);
-const folderAt = (path) => new Directory(Paths.document, 'portal', path);
+const fileAt = (path) => new File(Paths.document, ROOT, path);
+const folderAt = (path) => new Directory(Paths.document, ROOT, path);
+
+let excluded = false;
+
+// iOS copies documents to the person's own iCloud, where the company's drawings and models do not belong.
+function keepOutOfBackups() {
+  if (Platform.OS !== 'ios' || excluded) return;
+  excluded = true;
+  const { uri } = new Directory(Paths.document, ROOT);
+  BlobUtil.ios.excludeFromBackupKey(uri.replace('file://', '')).catch(() => (excluded = false));
+}
 
 /** Fills a file beside the target and then renames it, so that a crash never leaves half a file. */
 async function replace(path, fill) {
   const partial = fileAt(`${path}.part`);
   partial.parentDirectory.create({ intermediates: true, idempotent: true });
+  keepOutOfBackups();
   try {
     await fill(partial);
     await partial.move(fileAt(path), { overwrite: true });

@@ -62,7 +62,11 @@ export async function chooseServer(typed) {
     throw new ApiError({ code: 'bad_address', message: 'This is not a server address.' });
   }
   const address = scheme.toLowerCase() + place;
-  await sessionApi.health(address);
+  await sessionApi.health(address).catch((error) => {
+    // A release build may not use plain HTTP, and the system's refusal looks like no answer.
+    if (error.code !== 'network' || address.startsWith('https:')) throw error;
+    throw new ApiError({ code: 'plain_http', message: 'The installed app needs an https address.' });
+  });
   await writeValue(ADDRESS_KEY, address);
   store.dispatch(serverChosen(address));
   setOnline(true);

@@ -14,6 +14,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn(async () => {}) } }));
 
 // It cannot even be imported on the Android preset. Tests of alerts bring a stand-in of their own.
 jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));

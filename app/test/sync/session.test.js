@@ -108,7 +108,7 @@ test('a server address is taken as it is pasted, and only if a server answers th
   const app = await launch(blankDevice());
   await expect(app.chooseServer('not an address')).rejects.toMatchObject({ code: 'bad_address' });
   await server.setFaults({ offline: true });
-  await expect(app.chooseServer(server.url)).rejects.toMatchObject({ code: 'network' });
+  await expect(app.chooseServer(server.url)).rejects.toMatchObject({ code: 'plain_http' });
   await server.setFaults();
 
   expect(await app.chooseServer(` ${server.url}/app/sign-in `)).toBe(server.url);
@@ -132,4 +132,11 @@ test('a file goes up under its Korean name, comes down once, and opens offline u
 
   await app.signOut();
   expect([...app.device.files.keys()]).toEqual([`file://cache/${name}`]);
+});
+
+test('on iOS the kept files are left out of iCloud backups', async () => {
+  const app = await newPhone();
+  await app.keepDraftPhotos([app.pickedFile('a.jpg', 'a'), app.pickedFile('b.jpg', 'b')]);
+  const { calls } = require('react-native-blob-util').ios.excludeFromBackupKey.mock;
+  expect(calls).toEqual(require('react-native').Platform.OS === 'ios' ? [['documents/portal']] : []);
 });

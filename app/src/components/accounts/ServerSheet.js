@@ -11,7 +11,7 @@ export function ServerSheet({ offered, onClose }) {
   const { address, change } = useServerAddress();
   const form = useForm({
     defaultValues: { address: offered ?? address },
-    errorFields: { bad_address: 'address', network: 'address' },
+    errorFields: { bad_address: 'address', network: 'address', plain_http: 'address' },
     onSubmit: (values) => change.mutateAsync(values.address).then(onClose),
   });
   return (
