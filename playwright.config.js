@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     launchOptions: launchOptions(),
     viewport: { width: 390, height: 844 },
+    // It would hide requests from `page.route`. The tests of the kept app allow it.
+    serviceWorkers: 'block',
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Asia/Seoul',

@@ -4,6 +4,7 @@ import { cpSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync 
 import { basename, join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { root, run, runExpo } from './run.js';
+import { addServiceWorker } from './serviceWorker.js';
 
 const NOT_SOURCE = /^(node_modules|dist|test|android|ios|\.expo)$/;
 
@@ -54,6 +55,7 @@ if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== digest) {
   runExpo(['export', '--platform', 'web']);
   deferSharedScript(`${root}app/dist/index.html`);
   copyPdfReader(`${root}app/dist`);
+  addServiceWorker(`${root}app/dist`, digest);
   precompress(`${root}app/dist`);
   writeFileSync(stamp, digest);
 }

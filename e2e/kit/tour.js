@@ -1,25 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { startServer } from '#testkit/company.js';
 import { DEMO_PASSWORD } from '../../server/src/demo/accounts.js';
 import { signInAs } from '../../server/src/demo/people.js';
 import { seedCompany } from '../../server/src/demo/seedCompany.js';
 
-const routes = new URL('../../app/src/navigators/routes/', import.meta.url);
-
-/** Every screen that the app declares, so that a new one is on the tour without being listed. */
-export function declaredScreens() {
-  const declarations = readdirSync(routes).flatMap((name) =>
-    readFileSync(new URL(name, routes), 'utf8')
-      .split(/\bname: '/)
-      .slice(1),
-  );
-  return declarations.map((text) => ({
-    name: text.slice(0, text.indexOf("'")),
-    pattern: text.match(/path: '([^']*)'/)[1],
-    isPublic: text.includes('public: true'),
-  }));
-}
+export { declaredScreens } from '../../scripts/screens.js';
 
 /** Something of each kind for the screens' links to name: the admin's own, and the first of `project`. */
 export async function thingsToOpen(admin, project, approver) {

@@ -18,10 +18,10 @@ import { routesFor } from './access';
 import { declaredRoutes } from './declared';
 import { WEB_BASE, actionOfLink, inAppPath, pathConfig, pathOfState, stateOfLink } from './paths';
 import { RootStack } from './RootStack';
+import { useKeptApp } from './useKeptApp';
 
 const isWeb = Platform.OS === 'web';
 const PUBLIC_PATHS = pathConfig(routesFor(declaredRoutes, null));
-const PRELOAD_AFTER_MS = 1500;
 const documentTitle = { formatter: (options) => [options?.title, 'Work Portal'].filter(Boolean).join(' · ') };
 
 const leadsInside = (link) => inAppPath(link) !== '/' && !stateOfLink(link, PUBLIC_PATHS);
@@ -49,15 +49,6 @@ function useNavigationTheme() {
   }, [dark, colors]);
 }
 
-// Fetched ahead, a browser's screens still open after the signal is lost.
-function usePreloading(routes, enabled) {
-  useEffect(() => {
-    if (!enabled) return undefined;
-    const timer = setTimeout(() => routes.forEach(({ load }) => load().catch(() => {})), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [routes, enabled]);
-}
-
 function Navigation({ user, onPlace }) {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
@@ -65,7 +56,7 @@ function Navigation({ user, onPlace }) {
   const config = useMemo(() => pathConfig(routes), [routes]);
   const linking = useMemo(() => linkingOf(config), [config]);
   const signedIn = Boolean(user);
-  usePreloading(routes, isWeb && signedIn);
+  useKeptApp(navigation, routes, signedIn);
 
   useEffect(() => {
     if (!ready) return undefined;
