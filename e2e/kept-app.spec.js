@@ -59,7 +59,7 @@ test('the app starts with no signal, and keeps only what everyone needs', async 
 }) => {
   await company.admin.post('/projects', { code: 'P-1', name: 'River footbridge', client: 'Council' });
   await signIn(page, company.admin, 'production');
-  await expect(page.getByText('River footbridge')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'River footbridge P-1' })).toBeVisible();
   await untilKept(page);
 
   const onDemand = declaredScreens().filter(({ isOnDemand }) => isOnDemand);
@@ -70,7 +70,7 @@ test('the app starts with no signal, and keeps only what everyone needs', async 
   for (const state of ['cut', 'serverDown', 'silent']) {
     relay.state = state;
     await page.reload({ waitUntil: 'commit' });
-    await expect(page.getByText('River footbridge')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'River footbridge P-1' })).toBeVisible();
   }
   // Never opened before.
   await tab(page, 'More').click();
