@@ -14,6 +14,7 @@ export function declaredScreens() {
         name: text.slice(0, text.indexOf("'")),
         pattern: text.match(/path: '([^']*)'/)[1],
         isPublic: text.includes('public: true'),
+        isTab: text.includes('tab: {'),
         // Its script's name starts with this.
         script: text.match(/import\('[^']*\/(\w+)'\)/)?.[1],
         isOnDemand: onDemand.includes(`./${file}`),
