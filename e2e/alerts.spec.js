@@ -1,24 +1,10 @@
 import { sendAlert } from '#modules/alerts/sendAlert.js';
 import { post } from '../server/test/notices/kit.js';
 import { expectAccessible } from './kit/accessible.js';
+import { answerPermission, expectKept, shownTitles } from './kit/device.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name });
-const shownTitles = (page) => page.evaluate(() => window.shown.map(({ title }) => title));
-
-/** Headless Chromium has no notification centre, so this records what the page asks it to show. */
-const answerPermission = (page, permission) =>
-  page.addInitScript((answer) => {
-    window.shown = [];
-    window.Notification = class {
-      static permission = answer;
-      static requestPermission = async () => answer;
-      close() {}
-      constructor(title, options) {
-        window.shown.push(Object.assign(this, { title, ...options }));
-      }
-    };
-  }, permission);
 
 async function signInLive(company, page, person) {
   const checked = page.waitForResponse(/\/notifications\?/);
@@ -101,7 +87,7 @@ test('a link survives a sign-in and a cold start, and a forbidden one says so', 
   await expect(button(page, /^0 Unread/)).toBeVisible();
 
   // Home never answers, so what shows is from the device.
-  await page.waitForTimeout(1500);
+  await expectKept(page, ['home'], 'For everyone');
   await page.route(
     (url) => url.pathname === '/home',
     () => {},

@@ -1,7 +1,7 @@
 import { addDays } from '#rules/schedule/days.js';
+import { answerPermission, shownTitles } from './kit/device.js';
 import { expect, signIn, test } from './kit/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './kit/screen.js';
 
 async function startRequest(page, type) {
   await button(page, 'New approval').click();
@@ -30,7 +30,10 @@ test('Acceptance check 4: Approval routing', async ({ company, page, newDevice }
   const lead = await company.addPerson({ name: 'Team lead', roles: ['approval.admin'] });
   const manager = await company.addPerson({ name: 'Plant manager', roles: ['approval.admin'] });
   const [leadPhone, managerPhone] = [await newDevice(), await newDevice()];
-  await signIn(managerPhone, manager, '/alerts');
+  await answerPermission(managerPhone, 'granted');
+  const listening = managerPhone.waitForResponse(/\/notifications\?/);
+  await signIn(managerPhone, manager);
+  await listening;
 
   await signIn(page, company.admin, '/approvals');
   await startRequest(page, 'Material request');
@@ -52,9 +55,13 @@ test('Acceptance check 4: Approval routing', async ({ company, page, newDevice }
 
   await signIn(leadPhone, lead, '/approvals');
   await leadPhone.getByText('Bolts for bay B').click();
+  expect(await shownTitles(managerPhone)).toEqual([]);
   await confirmed(leadPhone, 'Approve');
 
-  await managerPhone.getByText('Admin asks for your approval').first().click();
+  await expect.poll(() => shownTitles(managerPhone)).toEqual(['Bolts for bay B']);
+  const { items } = await company.admin.get('/approvals', { box: 'mine' });
+  expect(items).toMatchObject([{ status: 'pending', steps: [{ state: 'approved' }, { state: 'pending' }] }]);
+  await managerPhone.evaluate(() => window.shown[0].onclick());
   await expect(managerPhone.getByText('Pending', { exact: true })).toHaveCount(2);
   await expect(button(managerPhone, 'Reject')).toBeDisabled();
   await managerPhone.getByLabel('Comment').fill('We have these in stock');
@@ -95,4 +102,5 @@ test('Acceptance check 6: Withdraw', async ({ company, page, newDevice }) => {
   await confirmed(page, 'Withdraw');
   await expect(page.getByText('Withdrawn', { exact: true })).toBeVisible();
   await expect(leadPhone.getByText('No approvals waiting')).toBeVisible();
+  expect((await welder.get(`/approvals/${id}`)).status).toBe('withdrawn');
 });

@@ -6,18 +6,16 @@ import { issueDrawing, phonePhoto } from '../server/test/field/kit.js';
 import { addProject } from '../server/test/production/kit.js';
 import { expectAccessible } from './kit/accessible.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
+import { button, chooseFiles } from './kit/screen.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
 const sheet = (page) => page.locator('[role=img] canvas');
 
-async function choose(page, name, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, name).click();
-  await (
-    await chooser
-  ).setFiles(files.map(({ name, type, bytes }) => ({ name, mimeType: type, buffer: bytes })));
-}
+const choose = (page, source, files) =>
+  chooseFiles(
+    button(page, source),
+    files.map(({ name, type, bytes }) => ({ name, mimeType: type, buffer: bytes })),
+  );
 
 async function startShop(company) {
   const project = await addProject(company, [{ mark: 'M1', drawingNo: 'S-101' }, { mark: 'M2' }]);

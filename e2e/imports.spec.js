@@ -3,17 +3,19 @@ import { writeBuilding } from '../server/src/demo/building/writeBuilding.js';
 import { importFile } from '../server/src/demo/importing.js';
 import { expectAccessible } from './kit/accessible.js';
 import { expect, signIn, test } from './kit/fixtures.js';
+import { chooseFiles } from './kit/screen.js';
 
 test.describe.configure({ timeout: 180_000 });
 const SLOW = { timeout: 60_000 };
 
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 
-async function pick(page, name, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (await chooser).setFiles({ name, buffer: Buffer.from(buffer), mimeType: 'application/octet-stream' });
-}
+const pick = (page, name, buffer) =>
+  chooseFiles(page.getByRole('button', { name: 'Choose a file' }).last(), {
+    name,
+    buffer: Buffer.from(buffer),
+    mimeType: 'application/octet-stream',
+  });
 
 test('a list is corrected in its preview, applied, and exported', async ({ company: { admin }, page }) => {
   const { id } = await admin.post('/projects', { code: 'P-1', name: 'Warehouse' });

@@ -1,5 +1,6 @@
 import { dateIn } from '#rules/common/dates.js';
 import { expect, signIn, test } from './kit/fixtures.js';
+import { chooseFiles } from './kit/screen.js';
 
 const DAY_MS = 86_400_000;
 
@@ -29,9 +30,11 @@ test('an admin imports lessons, and is told which row is wrong', async ({ compan
   async function importList(answer) {
     const headings = [1, 2, 3].map((n) => `Question ${n},Option ${n}A,Option ${n}B,Answer ${n}`);
     const text = `Sentence,Meaning,Example,${headings}\nMind the gap.,뜻,Mind your head.,${Array(3).fill(`Q,Yes,No,${answer}`)}`;
-    const chooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: 'Import a list' }).click();
-    await (await chooser).setFiles({ name: 'lessons.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+    await chooseFiles(page.getByRole('button', { name: 'Import a list' }), {
+      name: 'lessons.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(text),
+    });
   }
   await importList('C');
   await expect(page.getByText(/Line 2: answer 1 is not one of its options/)).toBeVisible();

@@ -2,10 +2,10 @@ import { needsSamples, samplePath } from '#testkit/samples.js';
 import { withBuilding } from '../viewer/test/kit/models.js';
 import { expect, signIn, test } from './kit/fixtures.js';
 import { pictureOn } from './kit/model.js';
+import { button, chooseFiles } from './kit/screen.js';
 
 test.use({ companyOptions: { onDisk: true } });
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const withSteel = (use) =>
   needsSamples.skip
     ? withBuilding({ type: 'frame', members: 200 }, use)
@@ -39,9 +39,7 @@ test('A steel model goes in, and a beam marked in 3D stays marked after a restar
 
   const total = await withSteel(async (path, { members, weightKg }) => {
     await button(page, 'Import model or list').click();
-    const choosing = page.waitForEvent('filechooser');
-    await button(page, 'Choose a file').click();
-    await (await choosing).setFiles(path);
+    await chooseFiles(button(page, 'Choose a file'), path);
     const weight = `${weightKg.toLocaleString('en', { maximumFractionDigits: 1 })} kg`;
     await expect(page.getByText(weight, { exact: true }).filter({ visible: true })).toBeVisible({
       timeout: 60_000,

@@ -1,13 +1,14 @@
-import dayjs from 'dayjs';
+import { dateIn } from '#rules/common/dates.js';
+import { addDays } from '#rules/schedule/days.js';
 import { addProject } from '../server/test/production/kit.js';
 import { SERIALS, frameFile } from '../viewer/test/kit/frame.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
 import { giveModel, pictureOn } from './kit/model.js';
 import { huesAt } from './kit/pixels.js';
+import { button } from './kit/screen.js';
 
 const { column, beam, farColumn } = SERIALS;
-const inDays = (days) => dayjs().add(days, 'day').format('YYYY-MM-DD');
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const inDays = (days) => addDays(dateIn(Date.now(), 'Asia/Seoul'), days);
 
 /** The test frame's four members, and one that a list added. */
 async function addFrame(company) {

@@ -1,16 +1,15 @@
 import sharp from 'sharp';
 import { post } from '../server/test/notices/kit.js';
 import { expectAccessible } from './kit/accessible.js';
+import { expectKept } from './kit/device.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
+import { chooseFiles } from './kit/screen.js';
 
 const button = (page, name) => page.getByRole('button', { name });
 const unreadCard = (page, count) => button(page, new RegExp(`^${count} Unread`));
 
-async function choose(page, source, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: source, exact: true }).click();
-  await (await chooser).setFiles(files);
-}
+const choose = (page, source, files) =>
+  chooseFiles(page.getByRole('button', { name: source, exact: true }), files);
 
 test('a notice is written, read and confirmed offline, followed up, edited and withdrawn', async ({
   company,
@@ -76,7 +75,7 @@ test('a notice is written, read and confirmed offline, followed up, edited and w
     await unreadCard(phone, 1).click();
     await expect(phone.getByText('No lifts in bay B')).toBeVisible();
     await expectAccessible(phone);
-    await phone.waitForTimeout(1500);
+    await expectKept(phone, ['notices', 'list', 'all', ''], 'Crane 2');
     setOffline(company, true);
     await phone.reload();
     await button(phone, 'Search').click();

@@ -1,10 +1,10 @@
 import { addProject } from '../server/test/production/kit.js';
 import { expectAccessible } from './kit/accessible.js';
+import { storedPaths } from './kit/device.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
+import { button, text } from './kit/screen.js';
 
 const SHOP = ['production.view', 'field.write'];
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-const text = (page, words) => page.getByText(words).filter({ visible: true });
 const tick = (page, name) => page.getByRole('checkbox', { name: `Select ${name}`, exact: true }).click();
 const search = (page, words) => page.getByRole('searchbox', { name: 'Mark, drawing or profile' }).fill(words);
 const pieces = (count, row) => Array(count).fill(row);
@@ -15,14 +15,6 @@ async function giveReason(page, reason, confirmLabel) {
 }
 
 const stageCounts = (project) => expect.poll(async () => (await project.read()).stageCounts);
-
-/** The names under which this browser keeps files. */
-const storedPaths = (page) =>
-  page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('portal-files'));
-    return (await done(database.transaction('files').objectStore('files').getAllKeys())).join();
-  });
 
 test('Acceptance check 2: Partner access', async ({ company, page }) => {
   const partnerCompany = await company.admin.post('/partner-companies', { name: 'Coatings' });

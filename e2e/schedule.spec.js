@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { eventually } from '#testkit/live.js';
 import { expectAccessible } from './kit/accessible.js';
 import { expect, setOffline, signIn, test } from './kit/fixtures.js';
+import { chooseFiles, field } from './kit/screen.js';
 
 const TODOS = '/schedule?view=todos';
 const button = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' }).filter({ visible: true });
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const field = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true });
 const titlesOf = async (person) => (await person.get('/todos')).items.map(({ title }) => title).sort();
 
 async function addTodo(page, line, title = line) {
@@ -221,11 +221,7 @@ test('holidays are imported, found, hidden as a layer, and reach the feed', asyn
     'END:VCALENDAR',
   ];
   async function importLines(content) {
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, /Choose a file|^holidays/).click();
-    await (
-      await chooser
-    ).setFiles({
+    await chooseFiles(button(page, /Choose a file|^holidays/), {
       name: 'holidays.ics',
       mimeType: 'text/calendar',
       buffer: Buffer.from(content.join('\r\n')),
