@@ -4,7 +4,7 @@ import { findProgram, run } from './run.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium() {
+function findChromium() {
   const onPath = NAMES.map((name) => findProgram(name));
   return [process.env.CHROMIUM, ...onPath, chromium.executablePath()].find(
     (path) => path && existsSync(path),

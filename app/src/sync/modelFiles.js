@@ -2,7 +2,7 @@ import { isOnMobileData } from '../libs/network';
 import { downloadFile, downloadedFile, removeDownload } from './downloads';
 import { personalCache } from './personal';
 
-export const MOBILE_DATA_BYTES = 10_000_000;
+const MOBILE_DATA_BYTES = 10_000_000;
 
 const noteOf = (projectId) => `model/${projectId}`;
 

@@ -1,5 +1,5 @@
 /** The fail or hold that still stands after one item's inspections, which are given oldest first. */
-export function standingFault(inspections) {
+function standingFault(inspections) {
   let standing = [];
   for (const inspection of inspections) {
     if (inspection.result !== 'pass') standing.push(inspection);

@@ -54,7 +54,7 @@ export const memberSchema = z.object({
   scannedAt: instant.nullable(),
 });
 
-export const lineSchema = z.object({
+const lineSchema = z.object({
   id: words,
   kind: words,
   stage: stage.nullable(),

@@ -35,7 +35,7 @@ export const projectInput = z.object({
 });
 export const projectChanges = z.object({ ...projectFields, archived: z.boolean() }).partial();
 
-export const memberFields = {
+const memberFields = {
   mark: requiredText(200),
   drawingNo: text(200),
   profile: optionalText(200),

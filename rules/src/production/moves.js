@@ -2,7 +2,7 @@ import { OFF_SHIPMENT, rankOf, stageFields } from './stages.js';
 import { groupsOf, isQueued, judgeDistance, refused, wholeOrEach } from './steps.js';
 
 /** 'moved', 'unchanged' or the code of a refusal, for `change`: `{stage, reason?, seenVersion?}`. */
-export function judgeMove(member, change, who) {
+function judgeMove(member, change, who) {
   if (member.retiredAt) return 'retired';
   const verdict = judgeDistance(rankOf(change.stage) - rankOf(member.stage), member, change, who);
   if (verdict !== 'moved') return verdict;

@@ -4,18 +4,18 @@ import { flag, id, instant, pageQuery, orDefault, plainDate, requiredText, text 
 import { MB } from '../common/files.js';
 import { daysBetween } from './days.js';
 
-export const LONGEST_RANGE_DAYS = 400;
+const LONGEST_RANGE_DAYS = 400;
 export const MAX_CALENDAR_BYTES = 20 * MB;
 export const LONGEST = { title: 300, place: 500, notes: 20_000 };
 export const LONGEST_REMINDER_MINUTES = 4 * 7 * 24 * 60;
 
 // Apple keeps a birthday with no year in 1604.
-export const isKnownYear = (value) => value >= '1600' && value < '9999';
+const isKnownYear = (value) => value >= '1600' && value < '9999';
 const inKnownYears = (schema) => schema.refine(isKnownYear, 'The year is out of range.');
 
 export const calendarDate = inKnownYears(plainDate);
 export const reminderMinutes = z.int().min(0).max(LONGEST_REMINDER_MINUTES).nullable();
-export const occurrenceKey = z.string().regex(/^\d{4}-\d\d-\d\d(_\d+)?$/);
+const occurrenceKey = z.string().regex(/^\d{4}-\d\d-\d\d(_\d+)?$/);
 const zoneName = z.string().max(100);
 
 const moment = inKnownYears(

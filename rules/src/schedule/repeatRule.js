@@ -69,8 +69,8 @@ export const writeRule = (parts) =>
     .join(';');
 
 /** Which of its month's Fridays, say, a date is: 1 to 5. */
-export const weekOfMonth = (date) => Math.ceil(dayOfMonth(date) / 7);
-export const isInLastWeek = (date) => dayOfMonth(lastOfMonth(date)) - dayOfMonth(date) < 7;
+const weekOfMonth = (date) => Math.ceil(dayOfMonth(date) / 7);
+const isInLastWeek = (date) => dayOfMonth(lastOfMonth(date)) - dayOfMonth(date) < 7;
 
 /** A date as BYDAY, such as "2TU". A fifth weekday is the last, which every month has. */
 export function nthWeekdayOf(date, fromEnd) {

@@ -18,7 +18,7 @@ const STEP_FIELDS = ['text', 'done'];
 const stepKey = (step, field) => `${step.id}.${field}`;
 const stampOf = (todo, key) => todo.stamps[key] ?? 0;
 const sameStepIn = (list, step) => list.find(({ id }) => id === step.id);
-export const isSameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const isSameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 function changedStepKeys(before, after) {
   const removed = before.filter((step) => !sameStepIn(after, step)).map((step) => stepKey(step, 'listed'));

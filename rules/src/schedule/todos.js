@@ -6,7 +6,7 @@ export const MOST_STEPS = 100;
 export const MOST_OPEN_TODOS = 2000;
 export const MOST_MERGED = 200;
 export const LONGEST_TODO = { title: 300, notes: 5000, step: 200 };
-export const REPEAT_UNITS = ['day', 'weekday', 'week', 'month', 'year'];
+const REPEAT_UNITS = ['day', 'weekday', 'week', 'month', 'year'];
 
 const stepId = z.string().regex(/^[\w-]{1,40}$/);
 const step = z.object({ id: stepId, text: requiredText(LONGEST_TODO.step), done: z.boolean() });

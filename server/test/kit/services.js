@@ -13,7 +13,7 @@ const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 const NOBODY = 65534;
 
 const debianFolders = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES).reverse() : [];
-export const initdb = findProgram(
+const initdb = findProgram(
   'initdb',
   debianFolders.map((version) => join(DEBIAN_POSTGRES, version, 'bin')),
 );
@@ -26,7 +26,7 @@ export const needs = (name, program = findProgram(name)) => ({
 export const needsPostgres = needs('PostgreSQL', initdb);
 export const needsS3 = needs('SeaweedFS', weed);
 
-export async function freePorts(count) {
+async function freePorts(count) {
   const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
   await Promise.all(servers.map((server) => once(server, 'listening')));
   const ports = servers.map((server) => server.address().port);

@@ -17,7 +17,7 @@ export const importFile = (person, file, fields) =>
 
 export const occurrences = async (person, from, to) => (await person.get('/events', { from, to })).items;
 
-export const shortStart = ({ start }) => start.replace(':00.000Z', 'Z');
+const shortStart = ({ start }) => start.replace(':00.000Z', 'Z');
 
 export const starts = async (person, from, to) => (await occurrences(person, from, to)).map(shortStart);
 

@@ -26,7 +26,7 @@ function stateOf({ status, lockedUntil, hasPassword }) {
 }
 
 /** The state of a person or a request. An ordinary active account shows nothing. */
-export function StatePill({ of }) {
+function StatePill({ of }) {
   const { t } = useTranslation();
   const state = stateOf(of);
   return state ? <Pill tone={TONES[state]} label={t(`accounts.states.${state}`)} /> : null;

@@ -8,7 +8,7 @@ const TONES = { working: 'info', ready: 'warning', applied: 'success', failed: '
 
 export const IMPORT_ICONS = { model: Box, list: FileSpreadsheet };
 
-export function ImportStatus({ status }) {
+function ImportStatus({ status }) {
   const { t } = useTranslation();
   return <Pill tone={TONES[status]} label={t(`imports.status.${status}`)} />;
 }

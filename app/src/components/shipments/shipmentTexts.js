@@ -9,7 +9,7 @@ export const STATUS_TONES = { planned: 'neutral', loaded: 'info', departed: 'war
 export const tripOf = ({ truckNo, destination }) =>
   t(truckNo ? 'shipments.truckTo' : 'shipments.to', { truckNo, destination });
 
-export const excessKg = (weightKg, capacityKg) => (capacityKg ? Math.max(0, weightKg - capacityKg) : 0);
+const excessKg = (weightKg, capacityKg) => (capacityKg ? Math.max(0, weightKg - capacityKg) : 0);
 
 export const excessText = (weightKg, capacityKg) =>
   excessKg(weightKg, capacityKg) > 0 &&

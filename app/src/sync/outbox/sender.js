@@ -53,7 +53,7 @@ const jobs = [
 ].map(([name, job]) => coalesce(() => job().catch(() => wakeIn(name, TRY_AGAIN_MS))));
 
 /** Sends whatever can go now. It runs by itself; a background task can also wait for it. */
-export async function sendWaiting() {
+async function sendWaiting() {
   await Promise.all(jobs.map((job) => job()));
 }
 

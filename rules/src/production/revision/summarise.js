@@ -2,7 +2,7 @@ import { markOrderKey } from '../marks.js';
 import { groupsOf } from '../steps.js';
 import { isMade } from './planRevision.js';
 
-export const MOST_LINES = 500;
+const MOST_LINES = 500;
 const UNSHOWN = ['interchangeable', 'weightEstimated'];
 
 const weightOf = (items) => Number(items.reduce((sum, { weightKg }) => sum + (weightKg ?? 0), 0).toFixed(3));

@@ -9,7 +9,7 @@ const POWERS = Array.from({ length: 23 }, (_, n) => 10 ** n);
 const ESCAPE = /''|\\\\|\\X([24])\\([0-9a-f]*)\\X0\\|\\X\\([0-9a-f]{2})|\\S\\(''|.)|\\P([A-I])\\|[\r\n]/gi;
 
 /** Undoes the escapes of a STEP string. web-ifc's own decoder gives '' for lower-case hex. */
-export function decodeStepText(raw) {
+function decodeStepText(raw) {
   if (!/[\\'\r\n]/.test(raw)) return raw;
   let page = 1;
   return raw.replace(ESCAPE, (escape, width, hex, byte, shifted, pageLetter) => {

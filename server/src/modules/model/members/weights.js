@@ -14,7 +14,7 @@ const POUND = 0.45359237;
 const UNITS = { kg: 1, g: 0.001, t: 1000, lb: POUND, lbs: POUND };
 const MAX_KG = 10_000_000;
 
-export const densityOf = (material) => DENSITIES.find(([names]) => names.test(material ?? ''))?.[1] ?? STEEL;
+const densityOf = (material) => DENSITIES.find(([names]) => names.test(material ?? ''))?.[1] ?? STEEL;
 
 /** A weight as a number and, if the text names one, the kilograms in its unit. */
 function parseWeight(value) {

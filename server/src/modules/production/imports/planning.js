@@ -40,7 +40,7 @@ function planWarnings({ added, matched, missing, repeats }) {
   ].filter(Boolean);
 }
 
-export function checkRoom({ added, changed, unchanged, kept }) {
+function checkRoom({ added, changed, unchanged, kept }) {
   const count = added.count + changed.count + unchanged.count + kept.count;
   if (count <= MAX_MEMBERS) return;
   const [total, limit] = [count, MAX_MEMBERS].map((number) => number.toLocaleString('en'));
