@@ -15,7 +15,6 @@ const APP_LAYERS = [
   'libs',
   'redux',
   'helpers',
-  'constants',
   'assets',
 ];
 

@@ -12,6 +12,10 @@ const MOST_CHART_POINTS = 60;
 /** Sums of doubles drift, and weights are stored to five decimals. */
 const rounded = (kg) => Math.round(kg * 1e5) / 1e5;
 
+/** In grams, because the share is worked out in whole numbers. */
+export const progressByWeight = ({ stageWeightsKg, totalWeightKg }) =>
+  progressOf(Math.round(stageWeightsKg.shipped * 1000), Math.round(totalWeightKg * 1000));
+
 export const weightOf = (members) => rounded(members.reduce((sum, member) => sum + member.weightKg, 0));
 
 const amountOf = (members) => ({ count: members.length, weightKg: weightOf(members) });

@@ -1,6 +1,10 @@
 // Plain dates, 'YYYY-MM-DD'. They are counted in UTC, so the machine's own zone never matters.
 
 export const DAY_MS = 86_400_000;
+export const DAY_MINUTES = 24 * 60;
+
+/** A month, day, hour or minute as two digits. */
+export const pad = (number) => String(number).padStart(2, '0');
 
 export const dateAt = (ms) => new Date(ms).toISOString().slice(0, 10);
 export const addDays = (date, days) => dateAt(Date.parse(date) + days * DAY_MS);

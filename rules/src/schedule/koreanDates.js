@@ -1,4 +1,4 @@
-import { addDays, addMonths, dayOfMonth, firstOfMonth, lastOfMonth, weekdayOf } from './days.js';
+import { addDays, addMonths, dayOfMonth, firstOfMonth, lastOfMonth, pad, weekdayOf } from './days.js';
 
 const DAY_NAMES = '일월화수목금토';
 const DAYS_AHEAD = { 오늘: 0, 금일: 0, 내일: 1, 명일: 1, 모레: 2, 내일모레: 2, 글피: 3 };
@@ -12,8 +12,6 @@ const REPEATS = {
   매달: 'month',
   매년: 'year',
 };
-
-const pad = (number) => String(number).padStart(2, '0');
 
 // A whole word, with the particle that follows a date: "금요일까지".
 const word = (pattern) => new RegExp(`(^|\\s)(?:${pattern})(?:까지|에는|에|부터)?(?=\\s|$)`);

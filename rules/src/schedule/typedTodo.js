@@ -1,11 +1,10 @@
 import { casual } from 'chrono-node/en';
 import dayjs from 'dayjs';
 import { plainDate } from '../common/fields.js';
-import { addDays, weekdayOf } from './days.js';
+import { addDays, pad, weekdayOf } from './days.js';
 import { KOREAN_FORMS } from './koreanDates.js';
 
 const DATE = 'YYYY-MM-DD';
-const pad = (number) => String(number).padStart(2, '0');
 
 const ENGLISH_REPEATS = [
   [/(^|\s)every (?:weekday|workday)(?=\s|$)/i, () => ({ repeat: { unit: 'weekday', every: 1 } })],

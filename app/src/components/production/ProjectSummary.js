@@ -1,5 +1,4 @@
 import { curveOf } from '@portal/rules/production/figures.js';
-import { progressOf } from '@portal/rules/production/stages.js';
 import { ChevronRight } from 'lucide-react-native';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +10,11 @@ import { Dot } from '../Dot';
 import { Inline } from '../Inline';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { ProgressHeadline } from './ProgressHeadline';
 import { Sparkline } from './Sparkline';
 import { StageBar, STAGES_FROM_DONE } from './StageBar';
 
 const NO_MEMBERS = [];
-
-/** In grams, because the share is worked out in whole numbers. */
-export const progressByWeight = ({ stageWeightsKg, totalWeightKg }) =>
-  progressOf(Math.round(stageWeightsKg.shipped * 1000), Math.round(totalWeightKg * 1000));
 
 // It reads every member, and may follow the rest of the screen by a moment.
 const Trend = memo(function Trend({ members, today }) {
@@ -35,13 +31,7 @@ export function ProjectSummary({ store: { totals, members }, today, stage: chose
   return (
     <Card style={styles.card}>
       <Touchable onPress={onOpen} accessibilityHint={t('overview.title')} style={styles.headline}>
-        <Text variant="display">{totals.progress}%</Text>
-        <View style={styles.captions}>
-          <Text variant="caption">{t('projects.byCount')}</Text>
-          {totals.totalWeightKg > 0 && (
-            <Text variant="caption">{t('projects.byWeight', { percent: progressByWeight(totals) })}</Text>
-          )}
-        </View>
+        <ProgressHeadline totals={totals} />
         <Trend members={trendMembers} today={today} />
         <ChevronRight size={18} color={colors.outline} style={styles.chevron} />
       </Touchable>
@@ -71,7 +61,6 @@ export function ProjectSummary({ store: { totals, members }, today, stage: chose
 const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   card: { paddingBottom: 6, paddingTop: space.md },
   headline: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  captions: { flex: 1 },
   chevron: { marginHorizontal: -6 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6, marginTop: -space.xs },
   stage: { flexGrow: 1, minHeight: size.target, padding: space.xs, borderRadius: radius.sm },

@@ -1,6 +1,7 @@
 import {
   addDays,
   datesFrom,
+  DAY_MINUTES,
   daysBetween,
   firstOfMonth,
   lastOfMonth,
@@ -9,7 +10,6 @@ import {
 import dayjs from 'dayjs';
 import { daysOf } from './deviceDays';
 
-const DAY_MINUTES = 24 * 60;
 // Long enough for a thumb.
 const SHORTEST_MINUTES = 45;
 

@@ -1,8 +1,8 @@
+import { DAY_MINUTES } from '@portal/rules/schedule/days.js';
 import dayjs from 'dayjs';
 import { formatDate, formatTime, joinParts } from '../format';
 
 const MORNING = '09:00';
-const DAY_MINUTES = 24 * 60;
 
 /** Whole days are counted on the clock, so that "a day before" keeps its hour through a clock change. */
 const before = (moment, minutes) =>

@@ -1,6 +1,5 @@
 import { CalendarCheck, CirclePause, Clock } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { formatDate, formatNumber, formatWeight, joinParts } from '../../../helpers/format';
 import { Card } from '../../Card';
 import { FigureCard } from '../../FigureCard';
@@ -8,8 +7,8 @@ import { Inline } from '../../Inline';
 import { Row } from '../../Row';
 import { RowGroup } from '../../RowGroup';
 import { Text } from '../../Text';
+import { ProgressHeadline } from '../ProgressHeadline';
 import { shippedLine } from '../ProjectCard';
-import { progressByWeight } from '../ProjectSummary';
 import { SchedulePill } from '../SchedulePill';
 import { StageBar } from '../StageBar';
 
@@ -29,13 +28,7 @@ export function Standing({ figures: { totals, late, held, forecast }, onOpen }) 
     <>
       <Card onPress={() => onOpen({ stage: 'shipped' })}>
         <Inline gap="md">
-          <Text variant="display">{totals.progress}%</Text>
-          <View style={styles.captions}>
-            <Text variant="caption">{t('projects.byCount')}</Text>
-            {totals.totalWeightKg > 0 && (
-              <Text variant="caption">{t('projects.byWeight', { percent: progressByWeight(totals) })}</Text>
-            )}
-          </View>
+          <ProgressHeadline totals={totals} />
           <SchedulePill totals={totals} />
         </Inline>
         <StageBar counts={totals.stageCounts} />
@@ -62,5 +55,3 @@ export function Standing({ figures: { totals, late, held, forecast }, onOpen }) 
     </>
   );
 }
-
-const styles = StyleSheet.create({ captions: { flex: 1 } });

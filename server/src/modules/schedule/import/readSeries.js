@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 import { z } from 'zod';
 import { dateIn } from '#rules/common/dates.js';
-import { addDays, laterOf } from '#rules/schedule/days.js';
+import { addDays, DAY_MS, laterOf } from '#rules/schedule/days.js';
 import { calendarDate, LONGEST, LONGEST_REMINDER_MINUTES } from '#rules/schedule/events.js';
 import { OWN_FIELDS } from '../events/editSeries.js';
 import { timesOn } from '../events/occurrences.js';
@@ -48,7 +48,7 @@ function endAfter(start, duration) {
   const { weeks, days, hours, minutes, seconds, isNegative } = ICAL.Duration.fromString(duration);
   const wholeDays = isNegative ? 0 : weeks * 7 + days;
   const restMs = isNegative ? 0 : ((hours * 60 + minutes) * 60 + seconds) * 1000;
-  if (!start.instant) return { date: addDays(start.date, wholeDays + Math.ceil(restMs / 86_400_000)) };
+  if (!start.instant) return { date: addDays(start.date, wholeDays + Math.ceil(restMs / DAY_MS)) };
   // Days are counted on the clock, and hours as they pass.
   const clock = clockAt(start.instant, start.zone);
   const later = wholeDays && instantAt(addDays(clock.slice(0, 10), wholeDays) + clock.slice(10), start.zone);
