@@ -3,16 +3,18 @@ import { invalidField } from '#platform/refusals.js';
 
 const NAMED_IN = { departmentId: 'departments', projectId: 'projects', partnerCompanyId: 'partnerCompanies' };
 
-/** The ids of the active people whom an audience reaches now. */
-export async function peopleIn(ctx, { audience, departmentId, projectId, partnerCompanyId }) {
-  const { rows } = await ctx.elevated(() =>
-    sql`
-      select array(
-        select user_id from audience_people
-        where audience_key = audience_key(${audience}, ${departmentId}, ${projectId}, ${partnerCompanyId})
-      ) as ids`.execute(ctx.db),
-  );
-  return rows[0].ids;
+/** A query for the `userId` of the active people whom an audience reaches now. Run it elevated. */
+export function selectReached(db, audience) {
+  const parts = ['audience', ...Object.keys(NAMED_IN)].map((part) => [part, audience[part] ?? null]);
+  return db
+    .selectFrom('audiencePeople')
+    .select('userId')
+    .where((eb) => eb.and(Object.fromEntries(parts)));
+}
+
+export async function peopleIn(ctx, audience) {
+  const query = sql`select to_json(array${selectReached(ctx.db, audience)}) as ids`;
+  return (await ctx.elevated(() => query.execute(ctx.db))).rows[0].ids;
 }
 
 /** An input's four audience columns. What it names must exist, and a project must be one of the caller's. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { pageOf } from '#platform/database/paging.js';
 import { againstRule, unavailable } from '#platform/refusals.js';
 import { REMINDER_GAP_MINUTES } from '#rules/notices/schemas.js';
+import { selectReached } from '../alerts/audience.js';
 import { alertAbout } from './announce.js';
 import { ownNotice } from './writeNotices.js';
 
@@ -9,7 +10,8 @@ import { ownNotice } from './writeNotices.js';
 async function withReaders(ctx, id, read) {
   const notice = await ctx.db
     .selectFrom('notices')
-    .select(['title', 'audienceKey', 'needsConfirmation', 'remindedAt'])
+    .select(['title', 'needsConfirmation', 'remindedAt'])
+    .select(['audience', 'departmentId', 'projectId', 'partnerCompanyId'])
     .where('id', '=', id)
     .where('authorId', '=', ctx.user.id)
     .executeTakeFirstOrThrow(unavailable);
@@ -17,7 +19,7 @@ async function withReaders(ctx, id, read) {
     select users.id, users.name, coalesce(partner_companies.name, departments.name) as "group",
       read_at, confirmed_at, reached.user_id is not null as reached,
       (case when ${notice.needsConfirmation} then confirmed_at else read_at end) is not null as done
-    from (select user_id from audience_people where audience_key = ${notice.audienceKey}) reached
+    from ${selectReached(ctx.db, notice)} reached
     full join (select * from notice_reads where notice_id = ${id}) receipts using (user_id)
     join users on users.id = user_id
     join departments on departments.id = users.department_id

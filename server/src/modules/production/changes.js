@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { MEMBER_COLUMNS } from '#rules/production/feed.js';
 import { figuresOf } from '#rules/production/figures.js';
 import { REACHED_ON } from '#rules/production/stages.js';
-import { jsonValue } from '#platform/database/json.js';
+import { jsonValue, readInBulk } from '#platform/database/json.js';
 import { unavailable } from '#platform/refusals.js';
 import { whoOf } from './plans.js';
 import { checkProject } from './projectLock.js';
@@ -57,13 +57,16 @@ export async function readStageMap(ctx, projectId) {
   return Object.fromEntries(rows.map(({ stage, serials }) => [stage, serials]));
 }
 
+const COUNTED = {
+  own: ['weightKg', 'plannedShipDate'],
+  alike: ['phase', 'stage', 'held', ...Object.values(REACHED_ON)],
+};
+
 export async function readFigures(ctx, projectId) {
   checkProject(ctx, projectId);
-  const members = await ctx.db
+  const members = ctx.db
     .selectFrom('members')
-    .select(['phase', 'stage', 'weightKg', 'held', 'plannedShipDate', ...Object.values(REACHED_ON)])
     .where('projectId', '=', projectId)
-    .where('retiredAt', 'is', null)
-    .execute();
-  return figuresOf(members, whoOf(ctx).day);
+    .where('retiredAt', 'is', null);
+  return figuresOf(await readInBulk(members, COUNTED), whoOf(ctx).day);
 }

@@ -18,6 +18,7 @@ export const projectsForHome = {
   async read(ctx) {
     if (!VIEW_ROLES.some((role) => ctx.user.roles.includes(role))) return { projects: [] };
     const { items } = await listProjects(ctx, { limit: MOST_COMPARED });
-    return { projects: items.sort(byUrgency).slice(0, MOST_ON_HOME) };
+    const first = items.sort(byUrgency).slice(0, MOST_ON_HOME);
+    return { projects: first.map(({ json }) => JSON.parse(json)) };
   },
 };

@@ -36,10 +36,7 @@ function addReads(route) {
       querystring: memberQuery,
       gives: pageSchema(memberSchema),
     },
-    ({ ctx, params, query }, reply) => {
-      reply.type('application/json');
-      return listMembers(ctx, params.id, query);
-    },
+    ({ ctx, params, query }) => listMembers(ctx, params.id, query),
   );
 
   route(

@@ -9,13 +9,8 @@ export async function auditOverride(ctx, project, members, { stage, fromStage, r
   const isBack = rankOf(stage) < rankOf(fromStage);
   const affected = isBack ? members : members.filter(({ held }) => held && stage === 'shipped');
   if (affected.length === 0) return;
-  const { code } = await ctx.db
-    .selectFrom('projects')
-    .select('code')
-    .where('id', '=', project.id)
-    .executeTakeFirst();
   const marks = [...new Set(affected.map(({ mark }) => mark))].slice(0, MARKS_NAMED);
-  await audit(ctx, isBack ? 'moved_back' : 'shipped_on_hold', code, {
+  await audit(ctx, isBack ? 'moved_back' : 'shipped_on_hold', project.code, {
     count: affected.length,
     marks,
     reason,

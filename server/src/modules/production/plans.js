@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
+import { readInBulk } from '#platform/database/json.js';
 import { againstRule, forbidden, unavailable } from '#platform/refusals.js';
 import { dateIn } from '#rules/common/dates.js';
 import { rankOf } from '#rules/production/stages.js';
-import { idsOf } from '#rules/production/steps.js';
 import { auditOverride } from './overrides.js';
 
 const MESSAGES = {
@@ -39,13 +39,23 @@ export function whoOf(ctx, { at } = {}) {
   return { userId, isEmployee: kind === 'employee', at: time.toISOString(), day: dateIn(time, timeZone) };
 }
 
-/** The members of a locked project, with what the rules judge them by. */
-export const judgedMembers = (ctx, project) =>
-  ctx.db
-    .selectFrom('members')
-    .select(['id', 'serial', 'mark', 'interchangeable', 'stage', 'stageBefore', 'held', 'holdVersion'])
-    .select(['shipmentId', 'scannedAt', 'retiredAt', 'moves'])
-    .where('projectId', '=', project.id);
+const JUDGED = {
+  own: ['id', 'serial', 'mark', 'scannedAt'],
+  alike: [
+    'interchangeable',
+    'stage',
+    'stageBefore',
+    'held',
+    'holdVersion',
+    'shipmentId',
+    'retiredAt',
+    'moves',
+  ],
+};
+
+/** The members of a locked project that meet `condition`, with what the rules judge them by. */
+export const judgedMembers = (ctx, project, condition) =>
+  readInBulk(ctx.db.selectFrom('members').where('projectId', '=', project.id).where(condition), JUDGED);
 
 export const isAmong = (ids, column = 'id') => sql`${sql.ref(column)} = any (${ids}::uuid[])`;
 
@@ -53,14 +63,25 @@ export const isAmong = (ids, column = 'id') => sql`${sql.ref(column)} = any (${i
 export async function namedMembers(ctx, project, memberIds) {
   const ids = [...new Set(memberIds)];
   if (ids.length === 0) return [];
-  const found = await judgedMembers(ctx, project).where(isAmong(ids)).execute();
+  const found = await judgedMembers(ctx, project, isAmong(ids));
   if (found.length < ids.length) throw unavailable();
   const byId = new Map(found.map((member) => [member.id, member]));
   return ids.map((id) => byId.get(id));
 }
 
-export const afterMove = (project, who, back) =>
-  sql`after_move(moves, ${project.version}, ${who.userId}, ${back})`;
+// As text, which spares the driver quoting each number.
+const serialsOf = (members) => `{${members.map((member) => member.serial)}}`;
+
+export const afterMove = (project, who, back, moves = sql`moves`) =>
+  sql`after_move(${moves}, ${project.version}, ${who.userId}, ${back})`;
+
+/** Members mostly move in the batch that they last moved in, so the first one's result serves for many. */
+function afterMoveOfMany(project, who, [first], stage) {
+  const back = rankOf(stage) < rankOf(first.stage);
+  const usual = sql`${JSON.stringify(first.moves ?? {})}::jsonb`;
+  return sql`case when moves = ${usual} then (select ${afterMove(project, who, back, usual)})
+    else ${afterMove(project, who, back)} end`;
+}
 
 /** Adds a line to the history of a project, of these members, and of `line.shipmentId`. */
 export function recordLine(
@@ -72,7 +93,7 @@ export function recordLine(
 ) {
   return sql`
     insert into activity (project_id, serials, kind, stage, from_stage, shipment_id, reason, details, at, by_user_id)
-    values (${project.id}, ${members.map((member) => member.serial)}, ${kind}, ${stage}, ${fromStage}, ${shipmentId},
+    values (${project.id}, ${serialsOf(members)}, ${kind}, ${stage}, ${fromStage}, ${shipmentId},
       ${reason || null}, ${JSON.stringify(details ?? {})}, ${who?.at ?? ctx.now}, ${ctx.user?.id})`.execute(
     ctx.db,
   );
@@ -83,12 +104,12 @@ export async function carryOut(ctx, project, { steps, refusal }, who) {
   if (refusal) throw refusalOf(refusal);
   for (const { members, fields, line } of steps) {
     if (members.length === 0) continue;
-    const moves = fields.stage && afterMove(project, who, rankOf(fields.stage) < rankOf(members[0].stage));
+    const moves = fields.stage && afterMoveOfMany(project, who, members, fields.stage);
     await ctx.db
       .updateTable('members')
       .set({ ...fields, moves, version: project.version })
       .where('projectId', '=', project.id)
-      .where(isAmong(idsOf(members)))
+      .where(sql`serial = any (${serialsOf(members)}::integer[])`)
       .execute();
     if (line) await recordLine(ctx, project, members, line, who);
     if (line) await auditOverride(ctx, project, members, line);

@@ -9,7 +9,7 @@ export async function lockProject(ctx, projectId, { evenArchived = false } = {})
     .updateTable('projects')
     .set((eb) => ({ version: eb('version', '+', 1) }))
     .where('id', '=', projectId)
-    .returning(['id', 'version', 'listVersion', 'archivedAt'])
+    .returning(['id', 'code', 'version', 'listVersion', 'archivedAt'])
     .executeTakeFirst();
   if (!project) throw unavailable();
   if (project.archivedAt && !evenArchived) {

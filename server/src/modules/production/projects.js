@@ -13,29 +13,37 @@ const asJson = jsonRow([
   ...['modelFileKey', 'modelBytes', 'modelRevision'],
   ...['memberTotal', 'stageCounts', 'stageWeightsKg', 'totalWeightKg', 'heldCount', 'nextShipDate'],
 ]);
+const SELECTION = [
+  asJson,
+  'memberTotal',
+  'nextShipDate',
+  sql`(stage_counts -> 'shipped')::integer`.as('shipped'),
+];
 
-function withFigures({ json }, today) {
-  const project = JSON.parse(json);
-  project.memberShipped = project.stageCounts.shipped;
-  project.progress = progressOf(project.memberShipped, project.memberTotal);
-  project.daysLate = daysLateOf(project.nextShipDate, today);
-  return project;
+/** Adds the figures that the rules work out to a project's JSON text, which is not parsed on its way through. */
+function withFigures({ json, memberTotal, nextShipDate, shipped }, today) {
+  const progress = progressOf(shipped, memberTotal);
+  const figures = `"memberShipped":${shipped},"progress":${progress},"daysLate":${daysLateOf(nextShipDate, today)}`;
+  return { json: `${json.slice(0, -1)},${figures}}`, progress, nextShipDate };
 }
 
-export async function readProject(ctx, projectId) {
-  const project = await ctx.db
-    .selectFrom('projects')
-    .select(asJson)
-    .where('id', '=', projectId)
-    .executeTakeFirst();
+let byId;
+
+export async function readProjectText(ctx, projectId) {
+  // Compiled once, since building so short a query costs as much as sending it.
+  byId ??= ctx.db.selectFrom('projects').select(SELECTION).where('id', '=', projectId).compile();
+  const [project] = (await ctx.db.executeQuery({ ...byId, parameters: [projectId] })).rows;
   if (!project) throw unavailable();
-  return withFigures(project, whoOf(ctx).day);
+  return withFigures(project, whoOf(ctx).day).json;
 }
 
+export const readProject = async (ctx, projectId) => JSON.parse(await readProjectText(ctx, projectId));
+
+/** A page of `{json, progress, nextShipDate}`. */
 export async function listProjects(ctx, { q, archived, ...page }) {
   let query = ctx.db
     .selectFrom('projects')
-    .select(asJson)
+    .select(SELECTION)
     .where('archivedAt', archived ? 'is not' : 'is', null);
   if (q) query = query.where(sql`strpos(lower(concat_ws(' ', code, name, client)), lower(${q})) > 0`);
   const { items, nextCursor } = await pageOf(query, page, ['code', 'id']);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageText } from '#platform/database/json.js';
 import { flag, id, pageQuery, pageSchema, plainDate, text } from '#rules/common/fields.js';
 import { activitySchema, changesSchema, figuresSchema, projectSchema } from '#rules/production/answers.js';
 import { projectChanges, projectInput, stage } from '#rules/production/inputs.js';
@@ -6,7 +7,7 @@ import { MANAGE_ROLES, VIEW_ROLES } from '#rules/production/roles.js';
 import { readChanges, readFigures, readStageMap } from './changes.js';
 import { routesOf } from './describe.js';
 import { listActivity, readStageTimeline } from './history.js';
-import { changeProject, createProject, listProjects, readProject } from './projects.js';
+import { changeProject, createProject, listProjects, readProjectText } from './projects.js';
 
 export default async function projectRoutes(api) {
   const route = routesOf(api);
@@ -15,15 +16,18 @@ export default async function projectRoutes(api) {
   read(
     '/projects',
     {
+      oneTrip: true,
       summary: 'List your projects by code',
       querystring: pageQuery.extend({ q: text(200).optional(), archived: flag.optional() }),
       gives: pageSchema(projectSchema),
     },
-    ({ ctx, query }) => listProjects(ctx, query),
+    async ({ ctx, query }) => pageText(await listProjects(ctx, query)),
   );
 
-  read('/projects/:id', { summary: 'Read a project', gives: projectSchema }, ({ ctx, params }) =>
-    readProject(ctx, params.id),
+  read(
+    '/projects/:id',
+    { oneTrip: true, summary: 'Read a project', gives: projectSchema },
+    ({ ctx, params }) => readProjectText(ctx, params.id),
   );
 
   route(
@@ -55,10 +59,7 @@ export default async function projectRoutes(api) {
       }),
       gives: changesSchema,
     },
-    ({ ctx, params, query }, reply) => {
-      reply.type('application/json');
-      return readChanges(ctx, params.id, query);
-    },
+    ({ ctx, params, query }) => readChanges(ctx, params.id, query),
   );
 
   read(

@@ -25,7 +25,7 @@ async function openLoad(ctx, project, shipmentId, change) {
   return {
     shipment,
     who,
-    members: () => judgedMembers(ctx, project).where('shipmentId', '=', shipmentId).execute(),
+    members: () => judgedMembers(ctx, project, (eb) => eb('shipmentId', '=', shipmentId)),
     named: (memberIds = []) => namedMembers(ctx, project, memberIds),
     carryOut: (plan) => carryOut(ctx, project, plan, who),
     async write(fields, line) {

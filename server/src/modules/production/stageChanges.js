@@ -1,12 +1,10 @@
+import { sql } from 'kysely';
 import { markOrderKey } from '#rules/production/marks.js';
 import { planMove, planMoveOfMark } from '#rules/production/moves.js';
 import { carryOut, judgedMembers, namedMembers, whoOf } from './plans.js';
 
 const piecesOf = (ctx, project, mark) =>
-  judgedMembers(ctx, project)
-    .where('retiredAt', 'is', null)
-    .where('orderKey', '=', markOrderKey(mark))
-    .execute();
+  judgedMembers(ctx, project, sql`retired_at is null and order_key = ${markOrderKey(mark)}`);
 
 /** Moves `memberIds`, or `count` more of `mark`, in the `project` of lockProject. */
 export async function changeStages(ctx, project, change) {

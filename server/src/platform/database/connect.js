@@ -5,6 +5,7 @@ import pg from 'pg';
 import { lockFolder } from '../folderLock.js';
 import { Connection } from './Connection.js';
 import { embeddedEngine } from './embedded.js';
+import { sharedTrips } from './sharedTrips.js';
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
 const DATE_ARRAY = 1182;
@@ -39,10 +40,20 @@ export function connectDatabase({ databaseUrl, dataDir, inMemory }, log) {
   });
   pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
 
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+  const kyselyOn = (source) => new Kysely({ dialect: new PostgresDialect({ pool: source }), plugins });
+  const db = kyselyOn(pool);
+  const onTrip = sharedTrips(pool);
+
+  /** A `db` that sends `first` with each statement, and lets `check(row)` refuse before any answer is seen. */
+  function behind(first, check) {
+    async function queryBoth(text, values) {
+      const [before, result] = await onTrip((client) => client.queryPair(first, { text, values }));
+      check(before.rows[0]);
+      return result;
+    }
+    return kyselyOn({ connect: () => ({ query: queryBoth, release() {} }) });
+  }
 
   /** For libraries that bring their own SQL. Unlike `pool.query`, a failure keeps the connection. */
   async function query(text, values) {
@@ -66,5 +77,5 @@ export function connectDatabase({ databaseUrl, dataDir, inMemory }, log) {
     unlock?.();
   }
 
-  return { db, query, embedded, close };
+  return { db, behind, query, embedded, close };
 }

@@ -1,7 +1,16 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { notSignedIn } from '../refusals.js';
 
 const APP_ROLE = 'portal_app';
+const signInWith = (settings) => `select begin_request($1, $2, $3) as person, ${settings}`;
+const AS_APP = `set_config('role', '${APP_ROLE}', true)`;
+const SIGN_IN = signInWith(AS_APP);
+const SIGN_IN_TO_READ = signInWith(`${AS_APP} || set_config('transaction_read_only', 'on', true)`);
+
+function userOf({ person }, sessionId) {
+  if (!person) throw notSignedIn('signed_out', 'Sign in again.');
+  return { ...person, sessionId };
+}
 
 const useRole = (db, role) => sql`select set_config('role', ${role}, true)`.execute(db);
 
@@ -19,11 +28,8 @@ export function transactionRunner({ database, clock, live, jobs, log }) {
           afterCommit: (effect) => committed.push(effect),
           async become(userId, sessionId = null) {
             role = APP_ROLE;
-            const { rows } = await sql`
-            select person, set_config('role', ${role}, true)
-            from begin_request(${userId}, ${sessionId}, ${ctx.now}) as person`.execute(db);
-            if (!rows[0].person) throw notSignedIn('signed_out', 'Sign in again.');
-            ctx.user = { ...rows[0].person, sessionId };
+            const { rows } = await db.executeQuery(CompiledQuery.raw(SIGN_IN, [userId, sessionId, ctx.now]));
+            ctx.user = userOf(rows[0], sessionId);
           },
           reloadUser: () => ctx.elevated(() => ctx.become(ctx.user.id, ctx.user.sessionId)),
           async elevated(step) {
@@ -53,7 +59,16 @@ export function transactionRunner({ database, clock, live, jobs, log }) {
     return result;
   }
 
+  /** For a read of one statement, which travels with the sign-in check. `ctx.user` is set once it has run. */
+  function inOneTrip({ userId, sessionId = null }, admit) {
+    const now = clock.now();
+    const signIn = { name: 'sign in', text: SIGN_IN_TO_READ, values: [userId, sessionId, now.toISOString()] };
+    const ctx = { now, db: database.behind(signIn, (row) => admit((ctx.user = userOf(row, sessionId)))) };
+    return ctx;
+  }
+
   return {
+    inOneTrip,
     asUser: ({ userId, sessionId }, work, options) =>
       run((ctx) => ctx.become(userId, sessionId), work, options),
     asSystem: (work) => run((ctx) => sql`select set_clock(${ctx.now})`.execute(ctx.db), work),

@@ -3,6 +3,7 @@ import { onlyOnce } from './idempotency.js';
 import { receiveUpload } from './uploads.js';
 
 function checkRequest(request, user) {
+  request.user = user;
   const { roles } = request.routeOptions.config;
   if (roles && !roles.some((role) => user.roles.includes(role))) {
     throw forbidden('forbidden', `This needs the role ${roles.join(' or ')}.`, { roles });
@@ -34,13 +35,22 @@ export function guardRoutes(api) {
         api.asUser(
           request.identity,
           (ctx) => {
-            checkRequest(request, (request.user = ctx.user));
+            checkRequest(request, ctx.user);
             return work(ctx);
           },
           { readOnly: request.method === 'GET' && !config.slow },
         );
       request.transact = (work) => asCaller((ctx) => onlyOnce(ctx, request, reply, () => work(ctx)));
 
+      if (config.oneTrip && !request.validationError) {
+        request.ctx = api.inOneTrip(request.identity, (user) => checkRequest(request, user));
+        try {
+          return await handler(request, reply);
+        } finally {
+          // The handler ended before its statement did, and a refusal of the caller comes before its outcome.
+          if (!request.user) await asCaller(() => {});
+        }
+      }
       if (!config.upload && !config.slow) {
         return request.transact((ctx) => handler(Object.assign(request, { ctx }), reply));
       }

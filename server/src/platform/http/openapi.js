@@ -26,17 +26,16 @@ function describeRoute(input) {
 }
 
 /** Fails an answer that its schema does not describe exactly, which keeps the OpenAPI document true. */
-function checkedSerializer({ schema, method, url }) {
-  return (answer) => {
-    const text = JSON.stringify(answer);
-    const sent = JSON.parse(text);
-    const { data, error } = schema.safeParse(sent);
-    if (error) throw new Error(`${method} ${url} broke its response schema:\n${z.prettifyError(error)}`);
-    if (!isDeepStrictEqual(data, sent)) {
-      throw new Error(`${method} ${url} sent fields that its response schema lacks: ${text.slice(0, 1000)}`);
-    }
-    return text;
-  };
+function checkAnswer({ method, routeOptions: { url, schema } }, reply, text, done) {
+  const described = reply.statusCode < 400 && schema?.response?.[reply.statusCode];
+  if (!described || typeof text !== 'string') return done();
+  const sent = JSON.parse(text);
+  const { data, error } = described.safeParse(sent);
+  if (error) throw new Error(`${method} ${url} broke its response schema:\n${z.prettifyError(error)}`);
+  if (!isDeepStrictEqual(data, sent)) {
+    throw new Error(`${method} ${url} sent fields that its response schema lacks: ${text.slice(0, 1000)}`);
+  }
+  done();
 }
 
 export async function describeApi(api, { checkAnswers }) {
@@ -45,7 +44,9 @@ export async function describeApi(api, { checkAnswers }) {
     const { data, error } = schema.safeParse(input ?? {});
     return error ? { error: invalidInput(error.issues) } : { value: data };
   });
-  api.setSerializerCompiler(checkAnswers ? checkedSerializer : () => JSON.stringify);
+  api.setSerializerCompiler(() => JSON.stringify);
+  // On its way out, so that JSON which the database wrote is checked too.
+  if (checkAnswers) api.addHook('onSend', checkAnswer);
 
   await api.register(swagger, {
     openapi: {

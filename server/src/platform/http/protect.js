@@ -1,12 +1,13 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import helmet from 'helmet';
 import { Refusal } from '../refusals.js';
 import { sharedCounters } from './sharedCounters.js';
 
 const own = ["'self'", 'blob:', 'data:'];
 
 export async function protect(api, settings) {
-  await api.register(helmet, {
+  // Made once here, where Fastify's plugin for it would make it again for every request.
+  const addHeaders = helmet({
     // Whether the site is HTTPS-only is for the proxy that holds the certificate to say.
     strictTransportSecurity: false,
     contentSecurityPolicy: {
@@ -21,6 +22,8 @@ export async function protect(api, settings) {
       },
     },
   });
+
+  api.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, done));
 
   await api.register(rateLimit, {
     max: settings.rateLimit,
