@@ -60,6 +60,8 @@ export function QueryList({
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       // Left on, rows that arrive at the top would push the list's start out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
+      // What a phone draws beyond the window. A browser's default is twice that.
+      drawDistance={250}
       onEndReached={query?.loadMore}
       onEndReachedThreshold={1}
       ListHeaderComponent={

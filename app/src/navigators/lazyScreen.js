@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, lazy, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Loading } from '../components/QueryState';
 import { ErrorBoundary } from '../components/shell/ErrorBoundary';
@@ -7,24 +7,22 @@ import { ErrorBoundary } from '../components/shell/ErrorBoundary';
 const screens = new Map();
 
 function createScreen({ load }) {
-  // React remembers a failed download for good, so a failure gets a fresh loader for the next try.
-  const loader = () =>
-    lazy(() =>
-      load().catch((error) => {
-        Content = loader();
-        throw error;
-      }),
-    );
-  let Content = loader();
+  let loaded = {};
 
-  function Loaded(props) {
-    const [Current] = useState(() => Content);
-    return (
-      <Suspense fallback={<Loading />}>
-        <Current {...props} />
-      </Suspense>
-    );
-  }
+  // Not React.lazy, which holds its fallback for 300 ms however soon the script is there, and never forgets
+  // a failed download. The memo spares a screen from being drawn again each time another covers it.
+  const Loaded = memo(function Loaded(props) {
+    const [{ Content, error }, setOutcome] = useState(loaded);
+    useEffect(() => {
+      if (Content) return;
+      load().then(
+        (module) => setOutcome((loaded = { Content: module.default })),
+        (failure) => setOutcome({ error: failure }),
+      );
+    }, [Content]);
+    if (error) throw error;
+    return Content ? <Content {...props} /> : <Loading />;
+  });
 
   return function LazyScreen(props) {
     const { navigation } = props;

@@ -54,7 +54,7 @@ export function useHome(inView) {
 
   useEffect(() => {
     if (!inView) return undefined;
-    setNow(dayjs());
+    setNow((before) => (before.isSame(dayjs(), 'minute') ? before : dayjs()));
     client.refetchQueries(
       { queryKey: HOME.queryKey, stale: outdated ? undefined : true },
       { cancelRefetch: false },

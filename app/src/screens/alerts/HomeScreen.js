@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { ScanLine } from 'lucide-react-native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GettingStarted } from '../../components/accounts/GettingStarted';
 import { Figures } from '../../components/alerts/home/Figures';
@@ -14,12 +15,26 @@ import { useHome } from '../../hooks/alerts/useHome';
 import { useOpenTodoCount } from '../../hooks/schedule/useTodos';
 import { useHasScreen } from '../../hooks/useScreens';
 
+// Not drawn again each time another screen covers Home or leaves it.
+const Sections = memo(function Sections({ home, now, outdated }) {
+  // The device's own count includes changes that are not sent yet.
+  const openTodos = useOpenTodoCount();
+  return (
+    <>
+      <Figures home={{ ...home, openTodos: openTodos ?? home.openTodos }} />
+      <GettingStarted />
+      <ToConfirm home={home} />
+      <TodaySection home={home} now={now} outdated={outdated} />
+      <ProjectsSection home={home} />
+      <LatestNotices home={home} />
+    </>
+  );
+});
+
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const { query, now, outdated } = useHome(focused);
-  // The device's own count includes changes that are not sent yet.
-  const openTodos = useOpenTodoCount();
   const scan = useHasScreen('Scan') && {
     icon: ScanLine,
     label: t('home.scan'),
@@ -32,18 +47,7 @@ export default function HomeScreen({ navigation }) {
       onRefresh={query.refetch}
     >
       {focused && <StatusBar style="light" />}
-      <QueryState query={query}>
-        {(home) => (
-          <>
-            <Figures home={{ ...home, openTodos: openTodos ?? home.openTodos }} />
-            <GettingStarted />
-            <ToConfirm home={home} />
-            <TodaySection home={home} now={now} outdated={outdated} />
-            <ProjectsSection home={home} />
-            <LatestNotices home={home} />
-          </>
-        )}
-      </QueryState>
+      <QueryState query={query}>{(home) => <Sections {...{ home, now, outdated }} />}</QueryState>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+// The package's index would bring every other kind of chart.
+import { LineChart } from 'react-native-gifted-charts/dist/LineChart';
 import { formatDate, formatNumber } from '../../../helpers/format';
 import { makeStyles, useTheme } from '../../../hooks/useTheme';
 import { Card } from '../../Card';
