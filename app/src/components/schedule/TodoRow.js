@@ -1,4 +1,5 @@
 import { Bell, Check, Repeat, RotateCcw, Star, Trash2 } from 'lucide-react-native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { joinParts } from '../../helpers/format';
@@ -36,7 +37,7 @@ function Behind({ side, done }) {
 }
 
 /** Swipe right to check and left to delete. `onDay` is the date of its list, which it then leaves unsaid. */
-export function TodoRow({ todo, today, onDay }) {
+export const TodoRow = memo(function TodoRow({ todo, today, onDay }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, tones } = useTheme();
@@ -76,7 +77,7 @@ export function TodoRow({ todo, today, onDay }) {
       </Animated.View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs, backgroundColor: colors.card },

@@ -3,7 +3,14 @@ import dayjs from 'dayjs';
 
 // All-day items keep their dates everywhere. Timed ones fall on the days of the device's clock.
 
-export const deviceDate = (value) => dayjs(value).format('YYYY-MM-DD');
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+// A month asks this of every event several times over, and dayjs's `format` is slow.
+export function deviceDate(value) {
+  const day = dayjs(value);
+  return `${day.year()}-${twoDigits(day.month() + 1)}-${twoDigits(day.date())}`;
+}
+
 export const deviceToday = () => deviceDate(dayjs());
 export const deviceZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 

@@ -40,7 +40,10 @@ export function inLanes(spans) {
   return placed;
 }
 
-export const isSeveralDays = (item) => daysOf(item).first < daysOf(item).last;
+export function isSeveralDays(item) {
+  const { first, last } = daysOf(item);
+  return first < last;
+}
 
 /** The items of several days as bars over a week's columns. */
 export function barsOf(week, days) {

@@ -1,5 +1,5 @@
 import { addMonths } from '@portal/rules/schedule/days.js';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { scheduleApi } from '../../api/scheduleApi';
@@ -30,7 +30,7 @@ function combine(months) {
 /** The `items` of `count` months from a date's, as one query. */
 export function useCalendar(date, count = 1) {
   const client = useQueryClient();
-  const focused = useIsFocused();
+  const navigation = useNavigation();
   const queries = Array.from({ length: count }, (_, ahead) => monthQuery(addMonths(date, ahead)));
 
   useEffect(() => {
@@ -40,15 +40,19 @@ export function useCalendar(date, count = 1) {
     function outdate() {
       client.invalidateQueries({ ...MONTHS, refetchType: 'none' });
       clearTimeout(timer);
-      if (focused) timer = setTimeout(refresh, SETTLE_MS);
+      if (navigation.isFocused()) timer = setTimeout(refresh, SETTLE_MS);
     }
-    if (focused) refresh();
-    const stops = LAYER_TOPICS.map((topic) => onTopic(topic, ({ missed }) => missed || outdate()));
+    if (navigation.isFocused()) refresh();
+    const stops = [
+      // A listener, because `useIsFocused` would draw the whole month again at each coming and going.
+      navigation.addListener('focus', refresh),
+      ...LAYER_TOPICS.map((topic) => onTopic(topic, ({ missed }) => missed || outdate())),
+    ];
     return () => {
       clearTimeout(timer);
       stops.forEach((stop) => stop());
     };
-  }, [client, focused]);
+  }, [client, navigation]);
 
   return useQueries({ queries, combine });
 }
