@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useFirstPages } from '../hooks/useFirstPages';
 import { useScreens } from '../hooks/useScreens';
 import { useWideWindow } from '../hooks/useWideWindow';
 import { tabsOf } from './access';
@@ -10,6 +11,7 @@ const Tabs = createBottomTabNavigator();
 export function MainTabs() {
   const tabs = tabsOf(useScreens());
   const wide = useWideWindow();
+  useFirstPages();
 
   function renderBar({ state, navigation }) {
     if (wide) return null;

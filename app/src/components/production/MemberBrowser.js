@@ -65,7 +65,7 @@ export function MemberBrowser({ store, list, intro, whenNoMembers, ...screen }) 
   }
 
   const allTicked = found.every(selection.has);
-  const header = store.data && (
+  const header = (store.data || intro) && (
     <>
       {!filter.search && intro}
       {hasMembers && (

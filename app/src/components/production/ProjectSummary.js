@@ -23,7 +23,7 @@ const Trend = memo(function Trend({ members, today }) {
 });
 
 /** The percentage, which opens the overview, over the count of each stage, which filters by it. */
-export function ProjectSummary({ store: { totals, members }, today, stage: chosen, onStage, onOpen }) {
+export function ProjectSummary({ totals, members = NO_MEMBERS, today, stage: chosen, onStage, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();

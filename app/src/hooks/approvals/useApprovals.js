@@ -5,11 +5,12 @@ import { usePagedList } from '../usePagedList';
 
 const topics = ['approvals', 'leave'];
 
-export const useApprovalList = (box, status) =>
-  usePagedList({
-    queryKey: ['approvals', 'list', box, status],
-    fetchPage: (cursor) => approvalsApi.list({ box, status, cursor, limit: 30 }),
-  });
+export const approvalPages = (box, status) => ({
+  queryKey: ['approvals', 'list', box, status],
+  fetchPage: (cursor) => approvalsApi.list({ box, status, cursor, limit: 30 }),
+});
+
+export const useApprovalList = (box, status) => usePagedList(approvalPages(box, status));
 
 export const useApproval = (id) =>
   useQuery({ queryKey: ['approvals', 'one', id], queryFn: () => approvalsApi.get(id), staleTime: 0 });

@@ -27,15 +27,17 @@ function matches({ title, body }, terms) {
   return terms.every((term) => text.includes(term));
 }
 
+export const noticePages = (filter, q) => ({
+  queryKey: [...LIST, filter, q],
+  fetchPage: (cursor) => noticesApi.list({ filter, q, cursor, limit: PAGE }),
+  ...(q && { meta: { persist: false }, gcTime: 60_000 }),
+});
+
 /** A filtered or searched list. With no signal it is drawn from the notices on the device, and is `partial`. */
 export function useNoticeList(filter, q) {
   const client = useQueryClient();
   const { user } = useSession();
-  const list = usePagedList({
-    queryKey: [...LIST, filter, q],
-    fetchPage: (cursor) => noticesApi.list({ filter, q, cursor, limit: PAGE }),
-    ...(q && { meta: { persist: false }, gcTime: 60_000 }),
-  });
+  const list = usePagedList(noticePages(filter, q));
   const held = !list.data && list.error?.code === 'network' && client.getQueryData([...LIST, 'all', '']);
   const loaded = useMemo(
     () => (held ? itemsOf(held).filter((notice) => matches(notice, searchTermsOf(q))) : list.items),

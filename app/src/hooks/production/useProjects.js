@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 import { projectsApi } from '../../api/projectsApi';
 import { keptProjects, showsIn } from '../../sync/production/projectStore';
@@ -19,13 +19,20 @@ async function listProjects(archived, { client, queryKey }) {
   }
 }
 
+export const projectsQuery = (archived) => ({
+  queryKey: ['projects', 'list', archived],
+  queryFn: (context) => listProjects(archived, context),
+});
+
 /** All of the person's current projects, or their archived ones, as an array. */
 export function useProjects({ archived = false, enabled = true } = {}) {
-  return useQuery({
-    queryKey: ['projects', 'list', archived],
-    queryFn: (context) => listProjects(archived, context),
-    enabled,
-  });
+  return useQuery({ ...projectsQuery(archived), enabled });
+}
+
+/** The project of a store. While its members are still on their way, the list already knows the rest. */
+export function useProjectOrListed({ project, error }, projectId) {
+  const listed = useQueryClient().getQueryData(projectsQuery(false).queryKey);
+  return project ?? (error ? undefined : listed?.find(({ id }) => id === projectId));
 }
 
 /** A listed project with its unsent changes counted in. */

@@ -27,7 +27,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { joinParts } from '../../helpers/format';
 import { useAbilities } from '../../hooks/accounts/useSession';
 import { useMemberList } from '../../hooks/production/useMemberList';
-import { useSaveProject } from '../../hooks/production/useProjects';
+import { useProjectOrListed, useSaveProject } from '../../hooks/production/useProjects';
 import { useProjectStore } from '../../hooks/production/useProjectStore';
 import { showError, showToast } from '../../libs/toast';
 
@@ -52,7 +52,7 @@ export default function ProjectScreen({ route, navigation }) {
   const store = useProjectStore(params.projectId);
   const list = useMemberList(store);
   const save = useSaveProject(params.projectId);
-  const { project } = store;
+  const project = useProjectOrListed(store, params.projectId);
   const { manageProduction } = useAbilities();
   const can = useProjectAbilities(project);
   const hasMembers = project?.memberTotal > 0;
@@ -84,7 +84,8 @@ export default function ProjectScreen({ route, navigation }) {
       )}
       {hasMembers && (
         <ProjectSummary
-          store={store}
+          totals={project}
+          members={store.members}
           today={list.today}
           stage={list.filter.stage}
           onStage={(stage) => list.changeFilter({ stage })}
