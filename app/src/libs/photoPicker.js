@@ -8,16 +8,29 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+/** Lends `use` a decoded picture, and frees it at once: the garbage collector may come several photos later. */
+async function withRendered(context, use) {
+  let image;
+  try {
+    image = await context.renderAsync();
+    return await use(image);
+  } finally {
+    context.release();
+    image?.release();
+  }
+}
+
+const save = (image) => image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+
 /** A JPEG of at most 2048 px, which also turns HEIC into something every device shows, and drops the location. */
 async function shrink({ uri, fileName }) {
   // Measured after decoding, since a picker's own figures may ignore how the camera was held.
-  let image = await ImageManipulator.manipulate(uri).renderAsync();
-  const { width, height } = image;
-  if (Math.max(width, height) > LONG_EDGE) {
+  const saved = await withRendered(ImageManipulator.manipulate(uri), (image) => {
+    const { width, height } = image;
+    if (Math.max(width, height) <= LONG_EDGE) return save(image);
     const edge = width >= height ? { width: LONG_EDGE } : { height: LONG_EDGE };
-    image = await ImageManipulator.manipulate(image).resize(edge).renderAsync();
-  }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+    return withRendered(ImageManipulator.manipulate(image).resize(edge), save);
+  });
   const name = `${(fileName ?? 'photo').replace(/\.\w+$/, '')}.jpg`;
   return { uri: saved.uri, name, mimeType: 'image/jpeg' };
 }

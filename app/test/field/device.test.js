@@ -4,22 +4,36 @@ import { Linking } from 'react-native';
 import { PdfView } from '../../src/components/field/PdfView';
 import { PhotosField } from '../../src/components/field/PhotosField';
 import { useForm } from '../../src/hooks/useForm';
+import { pickPhotos } from '../../src/libs/photoPicker';
 import { renderScreen } from '../kit/renderScreen';
 
 jest.mock('react-native-pdf', () => ({ __esModule: true, default: require('react-native').View }));
 jest.mock('expo-image-picker', () => ({
   getMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///shot', fileName: 'IMG_1.HEIC' }] }),
   getPendingResultAsync: jest.fn(async () => null),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 jest.mock('expo-image-manipulator', () => {
-  const image = { width: 800, height: 600, saveAsync: async () => ({ uri: 'file:///small.jpg' }) };
-  return { SaveFormat: {}, ImageManipulator: { manipulate: () => ({ renderAsync: async () => image }) } };
+  const held = new Set();
+  function shared(fields) {
+    const object = { ...fields, release: () => held.delete(object) };
+    held.add(object);
+    return object;
+  }
+  function manipulate() {
+    let size = { width: 3000, height: 4000 };
+    const saveAsync = async () => ({ uri: `file:///${size.height}-high.jpg` });
+    const context = shared({ renderAsync: async () => shared({ ...size, saveAsync }) });
+    context.resize = (wanted) => ((size = wanted), context);
+    return context;
+  }
+  return { held, SaveFormat: {}, ImageManipulator: { manipulate } };
 });
 jest.mock('../../src/sync/field/draftPhotos', () => ({
   keepDraftPhotos: async (picked) => picked.map((file) => ({ id: file.uri })),
   dropDraftPhotos() {},
-  openDraftPhoto: async ({ id }) => ({ uri: id }),
+  openDraftPhoto: () => new Promise(() => {}),
 }));
 
 const PhotoForm = () => <PhotosField form={useForm({ defaultValues: { photos: [] } })} />;
@@ -62,4 +76,11 @@ test('a photo taken while the system had closed the app is offered to the next f
   fireEvent.press(offer);
   await screen.findByText('Photo 1');
   expect(screen.queryByText('Add here')).toBeNull();
+});
+
+test('a picked photo is shrunk by its long edge, and its bitmaps are freed', async () => {
+  expect(await pickPhotos()).toEqual([
+    { uri: 'file:///2048-high.jpg', name: 'IMG_1.jpg', mimeType: 'image/jpeg' },
+  ]);
+  expect(require('expo-image-manipulator').held.size).toBe(0);
 });
