@@ -1,5 +1,6 @@
 import { toColumns } from '@portal/rules/production/feed.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { projectsApi } from '../../src/api/projectsApi';
 import ProjectOverviewScreen from '../../src/screens/production/ProjectOverviewScreen';
 import ProjectScreen from '../../src/screens/production/ProjectScreen';
@@ -39,6 +40,15 @@ test('a ticked member moves at once, and Undo takes it back', async () => {
   await screen.findByLabelText('Fabricated 1');
   fireEvent.press(await screen.findByText('Undo'));
   expect(await screen.findByLabelText('Fabricated 0')).toBeTruthy();
+});
+
+test('the back button ends a selection before it leaves the screen', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await show(ProjectScreen, ['production.view', 'field.write']);
+  fireEvent.press(await screen.findByLabelText('Select B-10'));
+  expect(screen.getByLabelText('Mark fabricated')).toBeTruthy();
+  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect(screen.queryByLabelText('Mark fabricated')).toBeNull();
 });
 
 test('someone who may only look gets no tick boxes', async () => {

@@ -1,8 +1,10 @@
 import { weightOf } from '@portal/rules/production/figures.js';
+import { useIsFocused } from '@react-navigation/native';
 import { Ellipsis, X } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatWeight } from '../../helpers/format';
+import { useBackButton } from '../../hooks/useBackButton';
 import { Button } from '../Button';
 import { showActions } from '../dialogs';
 import { IconButton } from '../IconButton';
@@ -17,6 +19,7 @@ export function SelectionBar({ store, members, actionsFor, onClear }) {
   const { t } = useTranslation();
   const stage = useProjectAbilities(store.project).writeField && nextStageOf(members);
   const openMenu = () => showActions({ title: someMembers(members), actions: actionsFor(members) });
+  useBackButton(onClear, useIsFocused());
 
   return (
     <Inline gap="xs">

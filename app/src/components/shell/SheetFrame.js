@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useKeyboardTop } from '../../hooks/useKeyboardTop';
 import { makeStyles } from '../../hooks/useTheme';
 
@@ -23,15 +24,7 @@ export function SheetFrame({ onClose, heading, footer, children }) {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
-  // Added once, since the newest listener is asked first and must be the top sheet's.
-  const close = useEffectEvent(() => onClose());
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useBackButton(onClose);
 
   return (
     <Portal>
