@@ -26,7 +26,12 @@ function asyncStorage({ values }) {
   };
 }
 
+let underWay = 0;
+
+export const isNetworkIdle = () => underWay === 0;
+
 function exchange(url, { method = 'GET', headers, body, signal } = {}) {
+  underWay += 1;
   return new Promise((resolve, reject) => {
     const request = http.request(url, { method, headers, agent: false }, (response) => {
       const chunks = [];
@@ -37,7 +42,7 @@ function exchange(url, { method = 'GET', headers, body, signal } = {}) {
     });
     signal?.addEventListener('abort', () => request.destroy());
     request.on('error', reject).end(body);
-  });
+  }).finally(() => (underWay -= 1));
 }
 
 function fileSystem({ files }) {

@@ -1,8 +1,12 @@
 import path from 'node:path';
-import { blankDevice, nativeModules, networkAdapter } from './nativeModules';
+import { blankDevice, isNetworkIdle, nativeModules, networkAdapter } from './nativeModules';
 
 const running = new Set();
-afterEach(() => Promise.all([...running].map((app) => app.quit())));
+afterEach(async () => {
+  await Promise.all([...running].map((app) => app.quit()));
+  // A call still under way holds its 30-second timer, which would keep Jest from exiting.
+  await until(isNetworkIdle);
+});
 
 export async function until(check) {
   for (const deadline = Date.now() + 30_000; Date.now() < deadline;) {
