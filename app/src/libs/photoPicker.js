@@ -8,12 +8,12 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-/** Lends `use` a decoded picture, and frees it at once: the garbage collector may come several photos later. */
-async function withRendered(context, use) {
+/** Lends `work` a decoded picture, and frees it at once: the garbage collector may come several photos later. */
+async function withRendered(context, work) {
   let image;
   try {
     image = await context.renderAsync();
-    return await use(image);
+    return await work(image);
   } finally {
     context.release();
     image?.release();
