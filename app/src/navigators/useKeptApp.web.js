@@ -31,8 +31,11 @@ export function useKeptApp(navigation, routes, signedIn) {
     let place;
     const stops = [
       // An upgrade restarts the server, so it is always followed by a gap in the connection.
-      onTopic('build', async () => {
-        isOutdated = await serverHasOtherBuild().catch(() => isOutdated);
+      onTopic('build', () => {
+        serverHasOtherBuild().then(
+          (differs) => (isOutdated ||= differs),
+          () => {},
+        );
       }),
       // On arriving at a tab, nothing is being typed and no screen lies behind.
       navigation.addListener('state', () => {

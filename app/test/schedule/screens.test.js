@@ -1,6 +1,7 @@
 import { newTodo } from '@portal/rules/schedule/todos.js';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { scheduleApi } from '../../src/api/scheduleApi';
+import { DayTodos } from '../../src/components/schedule/DayTodos';
 import { deviceToday } from '../../src/helpers/schedule/deviceDays';
 import ScheduleScreen from '../../src/screens/schedule/ScheduleScreen';
 import { setReminders } from '../../src/sync/alerts/reminders';
@@ -48,4 +49,20 @@ test('the month shows its day, a typed to-do is added unsent, and both set remin
   expect(setReminders).toHaveBeenCalledWith('events', reminderOf('Crane inspection'));
   stop();
   queryClient.clear();
+});
+
+test('a backlog is folded down to its latest five, above the day’s own to-dos', async () => {
+  const todos = [1, 2, 3, 4, 5, 6, 7, 8].map((day) =>
+    newTodo(
+      `00000000-0000-4000-8000-00000000000${day}`,
+      { title: `Day ${day}`, due: `2027-03-0${day}` },
+      new Date(),
+    ),
+  );
+  await renderScreen(() => <DayTodos todos={todos} date="2027-03-08" today="2027-03-08" />);
+  const titles = () => screen.getAllByText(/^Day \d/).map(({ children }) => children[0]);
+  expect(titles()).toEqual(['Day 3', 'Day 4', 'Day 5', 'Day 6', 'Day 7', 'Day 8']);
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Show 2 older overdue to-dos' }));
+  expect(titles()).toHaveLength(8);
 });
