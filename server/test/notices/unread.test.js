@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { startCompany } from '#testkit/company.js';
-import { post, titlesOf, unreadOf } from './kit.js';
+import { post, unreadOf } from './kit.js';
 
 test('the stored unread count equals the unread list, whatever happens at once', async (t) => {
   const company = await startCompany();
@@ -36,7 +36,9 @@ test('the stored unread count equals the unread list, whatever happens at once',
       [],
     );
     for (const person of people) {
-      const { length } = await titlesOf(person, { filter: 'unread' });
+      const unread = (await person.everyItem('/notices')).filter(({ read }) => !read);
+      const { length } = unread;
+      assert.deepEqual(await person.everyItem('/notices', { filter: 'unread', limit: 2 }), unread);
       assert.equal(await unreadOf(person), length);
       seenUnread += length;
     }

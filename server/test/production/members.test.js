@@ -37,6 +37,34 @@ test('members sort naturally, page, and are found whatever the case, spaces and 
   assert.deepEqual(await found({ q: '기둥'.normalize('NFD') }, '/members'), ['기둥-1 1/1']);
 });
 
+test('a search of every project pages in mark order across them, and names each project', async () => {
+  const marked = (...numbers) => numbers.map((number) => ({ mark: `QX-${number}` }));
+  const [one, other] = [
+    await addProject(company, marked(10, 1, 2, 3)),
+    await addProject(company, marked(4, 11)),
+  ];
+  const found = await admin.everyItem('/members', { q: 'qx', limit: 2 });
+  assert.deepEqual(
+    found.map(({ mark, projectCode }) => [mark, projectCode]),
+    [1, 2, 3, 4, 10, 11].map((number) => [`QX-${number}`, ([4, 11].includes(number) ? other : one).code]),
+  );
+});
+
+test('a member with the longest Korean texts fits its index, and is found by its mark', async () => {
+  const text = (seed) =>
+    Array.from({ length: 200 }, (_, n) =>
+      String.fromCharCode(0xac00 + ((n * n * 7919 + seed) % 11_172)),
+    ).join('');
+  const { path } = await addProject(company);
+  await admin.post(`${path}/members`, {
+    mark: text(1),
+    drawingNo: text(3000),
+    profile: text(7000),
+    weightKg: 1,
+  });
+  assert.equal((await admin.get('/members', { q: text(1) })).items.length, 1);
+});
+
 test('a forward move may skip, going back needs a reason, and a request against a rule changes nothing', async () => {
   const project = await addProject(company, 2);
   const [one, other] = project.ids;

@@ -135,6 +135,10 @@ test('pages through a long range without a gap or a repeat', async () => {
     cursor = page.nextCursor;
   }
   assert.equal(paged.length, 365 + 13);
+  for (const cursor of ['junk', Buffer.from('2027-06-01').toString('base64url')]) {
+    const { status, body } = await admin.send('GET', `/events?${new URLSearchParams({ ...range, cursor })}`);
+    assert.deepEqual([status, body.issues[0].path], [400, 'cursor']);
+  }
   assert.deepEqual(paged, await occurrences(admin, range.from, range.to));
 });
 

@@ -32,7 +32,7 @@ async function withSignInState(ctx, people) {
       .execute(),
   );
   const byId = new Map(states.map((state) => [state.id, state]));
-  return people.map((person) => ({ ...person, ...byId.get(person.id) }));
+  return people.map((person) => Object.assign(person, byId.get(person.id)));
 }
 
 export async function readPerson(ctx, id) {

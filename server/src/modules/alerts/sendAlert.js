@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 /**
@@ -5,12 +6,16 @@ import { sql } from 'kysely';
  * `/notices/<id>`; the app words the alert from `kind`, `title` and `params`.
  */
 export async function sendAlert(ctx, userIds, { category, kind, title, params = {}, link }) {
+  const id = randomUUID();
   const { rows } = await ctx.elevated(() =>
     sql`
-      insert into alerts (user_id, category, kind, title, params, link)
-      select id, ${category}, ${kind}, ${title}, ${JSON.stringify(params)}, ${link}
-      from users where id = any (${userIds}) and status = 'active'
-      returning *`.execute(ctx.db),
+      with sent as (
+        insert into alerts (id, user_id, category, kind, title, params, link, created_at)
+        select ${id}, id, ${category}, ${kind}, ${title}, ${JSON.stringify(params)}, ${link}, ${ctx.now}
+        from users where id = any (${userIds}) and status = 'active' order by id
+        returning user_id)
+      select to_json(array(select user_id from sent)) as ids`.execute(ctx.db),
   );
-  for (const { userId, ...alert } of rows) ctx.live.toUsers([userId], alert, 'alert');
+  const alert = { id, category, kind, title, params, link, readAt: null, createdAt: ctx.now.toISOString() };
+  ctx.live.toUsers(rows[0].ids, alert, 'alert');
 }

@@ -52,12 +52,10 @@ const NARROWED = { unread: isUnread, unconfirmed: awaitsMyConfirmation };
 
 export async function listNotices(ctx, { filter, q, ...page }) {
   let query = selectNotices(ctx.db);
-  const terms = searchTermsOf(q);
-  if (terms.length > 0) {
-    query = query.where(sql`not exists (
-      select from unnest(${terms}::text[]) term where strpos(search_text, term) = 0)`);
-  }
+  for (const term of searchTermsOf(q)) query = query.where(sql`strpos(search_text, ${term}) > 0`);
   if (NARROWED[filter]) query = query.where(NARROWED[filter]);
+  // Unread notices are mostly the newest, and without their count the search would go on through every year.
+  if (filter === 'unread') page.atMost = sql`my_unread_notices()`;
 
   const { items, nextCursor } = await (filter === 'mine'
     ? pageOf(query.where('authorId', '=', ctx.user.id), page, ['createdAt', 'id'], 'desc')

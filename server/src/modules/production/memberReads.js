@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { jsonRow, pageText } from '#platform/database/json.js';
-import { pageOf } from '#platform/database/paging.js';
+import { pageOf, withinPage } from '#platform/database/paging.js';
 import { unavailable } from '#platform/refusals.js';
 import { memberSchema } from '#rules/production/answers.js';
 import { markOrderKey, searchKey } from '#rules/production/marks.js';
@@ -39,21 +39,23 @@ export async function listMembers(ctx, projectId, query) {
   return pageText(await pageOf(members, query, ['orderKey', 'serial']));
 }
 
-/** Across the caller's projects that are not archived. */
+const ACROSS_PROJECTS = ['orderKey', 'projectId', 'serial'];
+const asFoundJson = jsonRow([...COLUMNS, 'projectCode', 'projectName']);
+
+/** As JSON text, across the caller's projects that are not archived. */
 export async function searchMembers(ctx, query) {
-  const projects = await ctx.db
+  // Each project's index gives its first matches in order, and only those that make the page are read.
+  const inProject = membersWhere(ctx, query, ACROSS_PROJECTS).whereRef('projectId', '=', 'projects.id');
+  const found = ctx.db
     .selectFrom('projects')
-    .select(['id', 'code', 'name'])
-    .where('archivedAt', 'is', null)
-    .execute();
-  const byId = new Map(projects.map((project) => [project.id, project]));
-  const found = membersWhere(ctx, query).where(sql`project_id = any (${[...byId.keys()]}::uuid[])`);
-  const page = await pageOf(found, query, ['orderKey', 'projectId', 'serial']);
-  for (const member of page.items) {
-    const { code, name } = byId.get(member.projectId);
-    Object.assign(member, { projectCode: code, projectName: name });
-  }
-  return page;
+    .crossJoinLateral(withinPage(inProject, query, ACROSS_PROJECTS).as('found'))
+    .select(
+      sql`(select ${asFoundJson} from (
+        select *, code as project_code, name as project_name from members
+        where project_id = found.project_id and serial = found.serial) member)`.as('json'),
+    )
+    .where('archivedAt', 'is', null);
+  return pageText(await pageOf(found, query, ACROSS_PROJECTS));
 }
 
 /** Retired members too. */

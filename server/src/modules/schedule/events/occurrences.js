@@ -17,23 +17,26 @@ function occurrenceOf(event, key) {
   const { id, title, start, end, allDay, place, notes, timeZone, rrule, dayOff, reminderMinutes } = event;
   const { audience, departmentId, projectId, partnerCompanyId } = event;
   const exception = key && event.exceptions[key];
-  return {
-    ...{
-      id,
-      occurrence: key,
-      title,
-      start,
-      end,
-      allDay,
-      audience,
-      departmentId,
-      projectId,
-      partnerCompanyId,
-    },
-    ...{ place, notes, timeZone, rrule, dayOff, reminderMinutes },
-    ...(key && !exception?.start && timesOn(event, key)),
-    ...exception,
+  // One literal, since spreading objects into one took a tenth of a month's request.
+  const shown = {
+    id,
+    occurrence: key,
+    title,
+    start,
+    end,
+    allDay,
+    audience,
+    departmentId,
+    projectId,
+    partnerCompanyId,
+    place,
+    notes,
+    timeZone,
+    rrule,
+    dayOff,
+    reminderMinutes,
   };
+  return key ? Object.assign(shown, !exception?.start && timesOn(event, key), exception) : shown;
 }
 
 /** One occurrence by its key, or undefined if it is cancelled or never was. */

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
+import { badCursor } from '#platform/database/paging.js';
 import { unavailable } from '#platform/refusals.js';
 import { dateIn } from '#rules/common/dates.js';
+import { id, instant } from '#rules/common/fields.js';
 import { addDays, datesFrom, earlierOf, laterOf } from '#rules/schedule/days.js';
 import { calendarDate } from '#rules/schedule/events.js';
 import { clockAt, todayFor } from '../zones.js';
@@ -34,9 +36,17 @@ function daysToFill(limit, events) {
   return Math.min(WINDOW_DAYS, Math.ceil((2 * Math.max(limit, 1000)) / perDay));
 }
 
+/** A cursor is the orderKey of a page's last occurrence. */
+function readCursor(cursor) {
+  const key = Buffer.from(cursor, 'base64url').toString();
+  const [at, eventId, occurrence] = key.split(' ');
+  if (!instant.safeParse(at).success || !id.safeParse(eventId).success || !occurrence) throw badCursor();
+  return key;
+}
+
 /** One page of the occurrences in a range. A long range is read in windows, and only as far as the page goes. */
 export async function listOccurrences(ctx, { from, to, timeZone = ctx.user.timeZone, limit = 1000, cursor }) {
-  const after = cursor ? Buffer.from(cursor, 'base64url').toString() : '';
+  const after = cursor ? readCursor(cursor) : '';
   const startDate = ({ allDay, start }) => (allDay ? start : dateIn(start, timeZone));
   const found = [];
   const resumeOn = calendarDate.safeParse(after.slice(0, 10)).data;
@@ -100,6 +110,9 @@ export async function readEvent(ctx, id, key) {
   };
 }
 
+const mentions = (word) =>
+  sql`strpos(lower(concat_ws(' ', title, place, notes, exceptions)), lower(${word})) > 0`;
+
 /** Events with every word of `q`, each at its next occurrence. The ones nearest to today are kept. */
 export async function searchEvents(ctx, q) {
   const today = todayFor(ctx);
@@ -108,10 +121,7 @@ export async function searchEvents(ctx, q) {
   const textOf = ({ title = '', place = '', notes = '' }) => `${title} ${place} ${notes}`.toLowerCase();
   const matches = (event) => words.every((word) => textOf(event).includes(word));
   const events = await storedEvents(ctx)
-    .where(
-      sql`(select bool_and(strpos(lower(concat_ws(' ', title, place, notes, exceptions)), lower(word)) > 0)
-        from unnest(${q.split(/\s+/)}::text[]) word)`,
-    )
+    .where((eb) => eb.and(q.split(/\s+/).map(mentions)))
     .orderBy(sql`greatest(first_day - ${today}::date, ${today}::date - last_day, 0)`)
     .limit(MOST_FOUND)
     .execute();
