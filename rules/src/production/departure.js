@@ -41,7 +41,10 @@ function planDeparture(shipment, onLoad, named, change, who) {
   if (leaving.length === 0) return refused('empty_shipment');
 
   const held = leaving.filter((member) => member.held);
-  const known = held.filter((member) => !(isQueued(change) && member.holdVersion > change.seenVersion));
+  // Only the server has a member's open `holds`. On a device, every hold is a known one.
+  const isLater = (hold) => isQueued(change) && hold.version > change.seenVersion;
+  const isSurprise = (hold) => isLater(hold) && !(change.reason && hold.byUserId === who.userId);
+  const known = held.filter((member) => !member.holds?.every(isLater));
   if (known.length > 0 && !change.reason) return refused('held_members', { memberIds: idsOf(known) });
 
   return wholeOrEach(change, {
@@ -58,7 +61,7 @@ function planDeparture(shipment, onLoad, named, change, who) {
         return code ? [resultOf(member, 'refused', code)] : [];
       }),
     ],
-    changes: { departedAt: who.at, flagged: known.length < held.length },
+    changes: { departedAt: who.at, flagged: held.some((member) => member.holds?.some(isSurprise)) },
   });
 }
 

@@ -101,6 +101,33 @@ test('a held member departs only with a reason, or flagged when the hold was not
   assert.equal((await project.read()).progress, 100);
 });
 
+test('a queued departure is judged by every open hold, and not by the newest alone', async () => {
+  const project = await addProject(company, 4);
+  const inspector = await company.addPerson({
+    roles: ['production.view', 'field.write'],
+    projectIds: [project.id],
+  });
+  const inspect = (person, memberId, result) =>
+    person.post('/inspections', { memberId, item: 'Weld', result });
+  const loads = [];
+  for (const id of project.ids) loads.push(await project.plan([id]));
+  const [twice, eased, own, ownElsewhere] = project.ids;
+  const hold = { memberIds: [twice, eased], reason: 'Paint check' };
+  const { version: seenVersion } = await admin.post(`${project.path}/holds`, hold);
+  await inspect(inspector, twice, 'fail');
+  await inspect(inspector, eased, 'fail');
+  await inspect(inspector, eased, 'pass');
+  await inspect(admin, own, 'fail');
+  await inspect(admin, ownElsewhere, 'fail');
+
+  await assert.rejects(depart(loads[0], { seenVersion }), { code: 'held_members' });
+  const explained = { seenVersion, reason: 'Touch up on site' };
+  assert.equal((await depart(loads[0], explained)).flagged, true);
+  assert.equal((await depart(loads[1], explained)).flagged, false);
+  assert.equal((await depart(loads[2], explained)).flagged, false);
+  assert.equal((await depart(loads[3], { seenVersion })).flagged, true);
+});
+
 test('going back needs a reason and restores stages, and a return leaves the shipment', async () => {
   const project = await addProject(company, [{ stage: 'painted' }, { stage: 'inspected' }, {}]);
   const load = await project.plan(project.ids);

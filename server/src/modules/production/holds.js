@@ -2,7 +2,24 @@ import { sql } from 'kysely';
 import { groupsOf, idsOf, isQueued, wholeOrEach } from '#rules/production/steps.js';
 import { carryOut, isAmong, namedMembers, recordLine, whoOf } from './plans.js';
 
-// Both take the `project` of lockProject, and give a result for each member.
+const openHolds = (ctx, members) =>
+  ctx.db
+    .selectFrom('holds')
+    .select(['id', 'memberId', 'cause', 'key', 'version', 'byUserId'])
+    .where(isAmong(idsOf(members), 'memberId'))
+    .where('liftedAt', 'is', null)
+    .execute();
+
+/** The same members, of which the held ones have their open `holds`. */
+export async function withHolds(ctx, members) {
+  const held = members.filter((member) => member.held);
+  if (held.length === 0) return members;
+  const groups = groupsOf(await openHolds(ctx, held), (hold) => hold.memberId);
+  const byMember = new Map(groups.map((holds) => [holds[0].memberId, holds]));
+  return members.map((member) => ({ ...member, holds: byMember.get(member.id) }));
+}
+
+// The next two take the `project` of lockProject, and give a result for each member.
 
 /** `hold` is `{memberIds, cause, reason, key?, at?}`. A hold with the same cause and key is replaced. */
 export async function setHolds(ctx, project, hold) {
@@ -13,8 +30,7 @@ export async function setHolds(ctx, project, hold) {
   const results = named.map(({ id: memberId, retiredAt }) =>
     retiredAt ? { memberId, outcome: 'refused', code: 'retired' } : { memberId, outcome: 'held' },
   );
-  const fields = { held: true, holdVersion: project.version };
-  const steps = [{ members, fields, line: { kind: 'held', reason, details: { cause } } }];
+  const steps = [{ members, fields: { held: true }, line: { kind: 'held', reason, details: { cause } } }];
   await carryOut(ctx, project, wholeOrEach(hold, { steps, results }), who);
   await sql`
     insert into holds (project_id, member_id, cause, key, reason, at, by_user_id, version)
@@ -33,12 +49,7 @@ export async function setHolds(ctx, project, hold) {
 export async function liftHolds(ctx, project, lift) {
   const who = whoOf(ctx, lift);
   const members = await namedMembers(ctx, project, lift.memberIds);
-  const open = await ctx.db
-    .selectFrom('holds')
-    .select(['id', 'memberId', 'cause', 'key', 'version', 'byUserId'])
-    .where(isAmong(idsOf(members), 'memberId'))
-    .where('liftedAt', 'is', null)
-    .execute();
+  const open = await openHolds(ctx, members);
 
   const holdIds = lift.holdIds && new Set(lift.holdIds);
   const isMeant = ({ id, cause, key }) =>

@@ -41,16 +41,7 @@ export function whoOf(ctx, { at } = {}) {
 
 const JUDGED = {
   own: ['id', 'serial', 'mark', 'scannedAt'],
-  alike: [
-    'interchangeable',
-    'stage',
-    'stageBefore',
-    'held',
-    'holdVersion',
-    'shipmentId',
-    'retiredAt',
-    'moves',
-  ],
+  alike: ['interchangeable', 'stage', 'stageBefore', 'held', 'shipmentId', 'retiredAt', 'moves'],
 };
 
 /** The members of a locked project that meet `condition`, with what the rules judge them by. */

@@ -1,6 +1,7 @@
 import { againstRule, unavailable } from '#platform/refusals.js';
 import { planStatus, statusRankOf } from '#rules/production/departure.js';
 import { planCancel, planLoadChange, planScan, planUnload } from '#rules/production/loading.js';
+import { withHolds } from './holds.js';
 import {
   afterMove,
   carryOut,
@@ -115,8 +116,8 @@ export async function changeStatus(ctx, shipmentId, change) {
   const load = await lockLoad(ctx, shipmentId, change);
   const plan = planStatus(
     load.shipment,
-    await load.members(),
-    await load.named(change.leftIds),
+    await withHolds(ctx, await load.members()),
+    await withHolds(ctx, await load.named(change.leftIds)),
     change,
     load.who,
   );

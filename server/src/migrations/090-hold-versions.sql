@@ -1,0 +1,2 @@
+-- A departure is judged by each open hold's own version.
+alter table members drop column hold_version;
