@@ -6,7 +6,7 @@ export const welcomeApi = {
   company: () => publicApi.get('/setup'),
   setUp: (setup) => publicApi.post('/setup', setup),
   signupOptions: () => publicApi.get('/signup-options'),
-  requestAccount: (request) => publicApi.post('/signup-requests', request),
+  requestAccount: (request, options) => publicApi.post('/signup-requests', request, options),
   requestStatus: (id) => publicApi.get(`/signup-requests/${id}/status`),
   redeemCode: (redemption) => publicApi.post('/auth/redeem-code', redemption),
 };

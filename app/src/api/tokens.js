@@ -18,8 +18,8 @@ export async function loadTokens() {
   return held;
 }
 
-export async function keepTokens({ accessToken, refreshToken, user }) {
-  held = { accessToken, refreshToken, userId: user.id };
+export async function keepTokens({ accessToken, refreshToken, sessionId, user }) {
+  held = { accessToken, refreshToken, sessionId, userId: user.id };
   await writeSecret(KEY, held);
 }
 

@@ -16,6 +16,7 @@ import { cachePlace, writeWork } from './personal';
 import { keepOnlyProjects } from './projectCache';
 import { queryClient } from './queryClient';
 import { keepQueriesOnDevice } from './queryStorage';
+import { queueSignOut, sendSignOuts } from './signOuts';
 import { onTopic, refreshEverything } from './topics';
 
 const KEY = 'session';
@@ -88,7 +89,7 @@ async function leave({ expired }) {
   if (!tokens) return;
   await writeValue(KEY, { lastLoginId: user.loginId });
   tellOtherTabs(KEY);
-  if (!expired) sessionApi.signOut(tokens.refreshToken).catch(() => {});
+  if (!expired) await queueSignOut(tokens);
 }
 
 /** Takes up the session stored on the device, with no need of a signal. */
@@ -121,10 +122,15 @@ export const signOut = () => inTurn(() => leave({ expired: false }));
 export function startSession() {
   const watchers = [
     watchConnection(),
+    watchState(
+      (state) => state.connection.online,
+      (online) => online && sendSignOuts(),
+    ),
     onOtherTab(KEY, resumeSession),
     refreshRefused.on((userId) => inTurn(() => userId === currentUser()?.id && leave({ expired: true }))),
   ];
   resumeSession().catch(() => inTurn(close));
+  sendSignOuts();
   return () => {
     watchers.forEach((stop) => stop());
     return inTurn(close);

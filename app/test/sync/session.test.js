@@ -140,3 +140,21 @@ test('on iOS the kept files are left out of iCloud backups', async () => {
   const { calls } = require('react-native-blob-util').ios.excludeFromBackupKey.mock;
   expect(calls).toEqual(require('react-native').Platform.OS === 'ios' ? [['documents/portal']] : []);
 });
+
+test('a sign-out with no signal keeps no token, and ends the session once the server is reached', async () => {
+  const person = await server.addPerson();
+  const [first, other] = [await signedInPhone(server, person), await signedInPhone(server, person)];
+  const { refreshToken, sessionId } = JSON.parse(first.device.secrets.get('tokens'));
+  const isOpen = async () => (await other.api.get('/me/sessions')).items.some(({ id }) => id === sessionId);
+  expect(await isOpen()).toBe(true);
+
+  await setSignal(server, first, false);
+  await first.signOut();
+  expect(first.device.secrets.size).toBe(0);
+  expect(everythingStored(first.device)).not.toContain(refreshToken);
+
+  const app = await first.restart();
+  await setSignal(server, app, false);
+  await setSignal(server, app, true);
+  await until(async () => !(await isOpen()) && !everythingStored(app.device).includes(sessionId));
+});

@@ -57,6 +57,7 @@ export const signInInput = z.object({
 });
 
 export const refreshInput = z.object({ refreshToken: z.string().max(500) });
+export const signOutInput = z.union([refreshInput, z.object({ sessionId: id })]);
 
 export const redeemInput = z
   .object({ loginId, code: requiredText(40), password: newPassword })
@@ -152,7 +153,12 @@ export const meSchema = userSchema.extend({
   company: z.object({ name: z.string(), timeZone: z.string(), workWeek: z.array(z.int()), epoch: id }),
 });
 
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: meSchema });
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  sessionId: id,
+  user: meSchema,
+});
 
 export const signupSchema = z.object({
   id,

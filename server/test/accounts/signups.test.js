@@ -92,3 +92,16 @@ test('a taken ID, a weak password and a missing company are named at their field
   await assert.rejects(ask('f1', { kind: 'partner' }), atField('partnerCompanyId'));
   await assert.rejects(ask('f1', { departmentId: admin.id }), atField('departmentId'));
 });
+
+test('a request that is repeated with its key is made once, and another key finds the ID taken', async () => {
+  const body = { loginId: 'again', password: PASSWORD, name: 'Again', kind: 'employee', phone: '1' };
+  const send = (key) =>
+    anonymous.post(
+      '/signup-requests',
+      { ...body, departmentId: paint.id, reason: 'New' },
+      { 'idempotency-key': key },
+    );
+  const [first, second] = await Promise.all([send('one'), send('one')]);
+  assert.deepEqual([second, await send('one')], [first, first]);
+  await assert.rejects(send('two'), { code: 'id_taken' });
+});

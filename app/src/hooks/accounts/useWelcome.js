@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { welcomeApi } from '../../api/accountsApi';
 import { readValue, writeValue } from '../../libs/keyValue';
 import { signIn } from '../../sync/session';
+import { useDirectWrite } from '../useDirectWrite';
 import { UNKEPT } from './unkept';
 import { useServerAddress } from './useServerAddress';
 
@@ -29,11 +30,13 @@ export const useRequestStatus = (id) =>
 /** The ID of the last request made on this device, or null. */
 export const useLastRequestId = () => usePublicQuery(['lastRequest'], () => readValue(LAST_REQUEST));
 
-export async function requestAccount(request) {
-  const { id } = await welcomeApi.requestAccount(request);
+async function requestAccount(request, options) {
+  const { id } = await welcomeApi.requestAccount(request, options);
   await writeValue(LAST_REQUEST, id).catch(() => {});
   return id;
 }
+
+export const useRequestAccount = () => useDirectWrite({ write: requestAccount, gcTime: 0 });
 
 /** Does a step that ends with a known ID and password, and signs in with them. */
 const thenSignIn = (step) => async (values) => {

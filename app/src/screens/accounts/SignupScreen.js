@@ -10,7 +10,7 @@ import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { namedOptions } from '../../helpers/accounts';
-import { requestAccount, useSignupOptions } from '../../hooks/accounts/useWelcome';
+import { useRequestAccount, useSignupOptions } from '../../hooks/accounts/useWelcome';
 import { useForm } from '../../hooks/useForm';
 
 const BLANK = {
@@ -27,6 +27,7 @@ const BLANK = {
 export default function SignupScreen({ navigation }) {
   const { t } = useTranslation();
   const options = useSignupOptions();
+  const requestAccount = useRequestAccount().mutateAsync;
   const form = useForm({
     schema: signupInput,
     defaultValues: BLANK,

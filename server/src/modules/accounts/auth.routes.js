@@ -1,4 +1,10 @@
-import { redeemInput, refreshInput, signInInput, tokensSchema } from '#rules/accounts/schemas.js';
+import {
+  redeemInput,
+  refreshInput,
+  signInInput,
+  signOutInput,
+  tokensSchema,
+} from '#rules/accounts/schemas.js';
 import { redeemCode } from './credentials.js';
 import { ANYONE, describe } from './describe.js';
 import { openSessions } from './sessions.js';
@@ -19,8 +25,8 @@ export default async function authRoutes(api) {
     ({ body }) => api.asSystem((ctx) => sessions.renew(ctx, body.refreshToken)),
   );
 
-  api.post('/auth/logout', describe(ANYONE, 'End a session', { body: refreshInput }), async ({ body }) => {
-    await api.asSystem((ctx) => sessions.end(ctx, body.refreshToken));
+  api.post('/auth/logout', describe(ANYONE, 'End a session', { body: signOutInput }), async ({ body }) => {
+    await api.asSystem((ctx) => sessions.end(ctx, body));
     return {};
   });
 

@@ -18,7 +18,7 @@ export async function openSessions(api) {
   async function answerWith(ctx, { id, userId, generation }) {
     await ctx.become(userId, id);
     const accessToken = api.tokens.issue({ userId, sessionId: id });
-    return { accessToken, refreshToken: tokenFor(id, generation), user: await readMe(ctx) };
+    return { accessToken, refreshToken: tokenFor(id, generation), sessionId: id, user: await readMe(ctx) };
   }
 
   return {
@@ -45,11 +45,11 @@ export async function openSessions(api) {
       return answerWith(ctx, session);
     },
 
-    async end(ctx, refreshToken) {
-      const token = readToken(refreshToken);
-      if (!token) return;
-      await ctx.db.deleteFrom('sessions').where('id', '=', token.id).execute();
-      ctx.live.endSession(token.id);
+    /** A session's id is random and told only to its owner. It can end the session, and do nothing else. */
+    async end(ctx, { refreshToken, sessionId = readToken(refreshToken)?.id }) {
+      if (!sessionId) return;
+      await ctx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+      ctx.live.endSession(sessionId);
     },
   };
 }

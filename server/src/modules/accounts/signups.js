@@ -3,6 +3,7 @@ import { readAlertsAbout } from '#modules/alerts/inbox.js';
 import { sendAlert } from '#modules/alerts/sendAlert.js';
 import { pageOf } from '#platform/database/paging.js';
 import { againstRule, invalidField, unavailable } from '#platform/refusals.js';
+import { loginKeyOf } from '#rules/accounts/schemas.js';
 import { applyAccess, takeAccessTurn } from './access.js';
 import { audit } from './audit.js';
 import { hashPassword } from './passwords.js';
@@ -52,11 +53,29 @@ async function checkChosen(ctx, table, path, id) {
   if (!row) throw invalidField(path, 'not_listed', 'This is no longer on the list. Choose again.');
 }
 
-export async function requestSignup(api, { password, reason, ...person }) {
+const SIGNUP_ROUTE = 'POST /signup-requests';
+
+/** Nobody is signed in yet, so the `Idempotency-Key` is kept under the account that the request made. */
+async function firstAnswer(ctx, loginId, key) {
+  const loginKey = loginKeyOf(loginId);
+  // A repeat that arrives while the first is running waits here for it.
+  await sql`select pg_advisory_xact_lock(hashtext(${`signup ${loginKey}`}))`.execute(ctx.db);
+  const first = await ctx.db
+    .selectFrom('idempotencyKeys')
+    .innerJoin('users', 'users.id', 'userId')
+    .select('answer')
+    .where((eb) => eb.and({ loginKey, key, route: SIGNUP_ROUTE }))
+    .executeTakeFirst();
+  return first?.answer;
+}
+
+export async function requestSignup(api, { password, reason, ...person }, key) {
   const passwordHash = await hashPassword(password);
   const { departmentId, name } = person;
   const partnerCompanyId = person.kind === 'partner' ? person.partnerCompanyId : null;
   return api.asSystem(async (ctx) => {
+    const repeated = key && (await firstAnswer(ctx, person.loginId, key));
+    if (repeated) return repeated;
     await checkChosen(ctx, 'departments', 'departmentId', departmentId);
     if (partnerCompanyId) await checkChosen(ctx, 'partnerCompanies', 'partnerCompanyId', partnerCompanyId);
     const userId = await insertUser(ctx, { ...person, partnerCompanyId, status: 'pending' }, passwordHash);
@@ -65,6 +84,10 @@ export async function requestSignup(api, { password, reason, ...person }) {
       .values({ userId, departmentId, reason })
       .returning(['id', 'status'])
       .executeTakeFirst();
+    if (key) {
+      const kept = { userId, key, route: SIGNUP_ROUTE, status: 200, answer: JSON.stringify(request) };
+      await ctx.db.insertInto('idempotencyKeys').values(kept).execute();
+    }
 
     // A department with no admin of its own falls to the company's, so that no request goes unseen.
     const { all, listed } = await reviewersOf(ctx, departmentId);

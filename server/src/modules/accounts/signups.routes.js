@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idempotencyKeyOf } from '#platform/http/idempotency.js';
 import { accessInput, rejectionInput, signupInput, signupSchema } from '#rules/accounts/schemas.js';
 import { id, idParams, pageQuery, pageSchema } from '#rules/common/fields.js';
 import { ACCOUNT_ADMINS, ANYONE, describe } from './describe.js';
@@ -30,7 +31,7 @@ export default async function signupRoutes(api) {
       body: signupInput,
       gives: signupSchema.pick({ id: true, status: true }),
     }),
-    ({ body }) => requestSignup(api, body),
+    (request) => requestSignup(api, request.body, idempotencyKeyOf(request)),
   );
 
   api.get(

@@ -2,12 +2,18 @@ import { againstRule, invalid } from '../refusals.js';
 
 const LONGEST_KEY = 200;
 
+export function idempotencyKeyOf(request) {
+  const key = request.headers['idempotency-key'];
+  if (key?.length > LONGEST_KEY)
+    throw invalid('bad_key', `Idempotency-Key is over ${LONGEST_KEY} characters.`);
+  return key;
+}
+
 /** Runs a write once for each `Idempotency-Key`, keeping its answer in the write's own transaction. */
 export async function onlyOnce(ctx, request, reply, write) {
-  const key = request.headers['idempotency-key'];
-  if (!key || request.method === 'GET' || request.routeOptions.config.secretAnswer) return write();
-  if (key.length > LONGEST_KEY)
-    throw invalid('bad_key', `Idempotency-Key is over ${LONGEST_KEY} characters.`);
+  if (request.method === 'GET' || request.routeOptions.config.secretAnswer) return write();
+  const key = idempotencyKeyOf(request);
+  if (!key) return write();
 
   const route = `${request.method} ${request.url}`;
   const thisKey = (eb) => eb.and({ userId: ctx.user.id, key });
