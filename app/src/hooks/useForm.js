@@ -15,7 +15,9 @@ export function useForm({ schema, draftKey, onSubmit, errorFields = {}, ...optio
   const form = useHookForm({ resolver: schema && zodResolver(schema, { error: issueText }), ...options });
   const draft = useDraft(form, draftKey);
   const [failure, setFailure] = useState(null);
+  const [waiting, setWaiting] = useState(false);
   const busy = useRef(false);
+  const underWay = useRef([]);
   const shownFields = useRef(new Set()).current;
 
   function report(error) {
@@ -53,11 +55,23 @@ export function useForm({ schema, draftKey, onSubmit, errorFields = {}, ...optio
     busy.current = true;
     setFailure(null);
     try {
+      if (underWay.current.length > 0) {
+        setWaiting(true);
+        await Promise.allSettled(underWay.current.splice(0));
+        setWaiting(false);
+      }
       await form.handleSubmit(send, reportUnplaced)();
     } finally {
       busy.current = false;
     }
   }
 
-  return { ...form, submit, submitting: form.formState.isSubmitting, failure, draft, shownFields };
+  /** `submit` waits for `work`, such as photos that are being shrunk, so that it saves nothing without them. */
+  function waitFor(work) {
+    underWay.current.push(work);
+    return work;
+  }
+
+  const submitting = waiting || form.formState.isSubmitting;
+  return { ...form, submit, submitting, waitFor, failure, draft, shownFields };
 }

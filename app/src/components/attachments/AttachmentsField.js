@@ -69,7 +69,7 @@ export function AttachmentsField({ form, name, label }) {
       icon={icon}
       title={title}
       disabled={room <= 0}
-      onPress={() => pick().then(add, report)}
+      onPress={() => form.waitFor(pick().then(add, report))}
     />
   );
 

@@ -76,7 +76,7 @@ export function PhotosField({ form, optional }) {
       title={title}
       loading={busy === title}
       disabled={room <= 0 || Boolean(busy)}
-      onPress={() => add(title, pick)}
+      onPress={() => form.waitFor(add(title, pick))}
     />
   );
   // Offered and not added, since they may have been meant for another member.
@@ -84,7 +84,7 @@ export function PhotosField({ form, optional }) {
     label: t('field.addInterrupted'),
     onPress() {
       setInterrupted([]);
-      add(t('attachments.camera'), () => interrupted);
+      form.waitFor(add(t('attachments.camera'), () => interrupted));
     },
   };
   const settings = { label: t('attachments.settings'), onPress: () => Linking.openSettings() };
