@@ -68,7 +68,7 @@ function TruckForm({ store, load, params, title, navigation }) {
         <LoadWeight
           label={t('members.count', { count: members.length })}
           weightKg={weightOf(members)}
-          capacityKg={form.watch('capacityKg')}
+          capacityKg={shipmentFields.shape.capacityKg.safeParse(form.watch('capacityKg')).data}
         />
       </Card>
       {warnings.length > 0 && <Banner tone="warning" message={warnings.join('\n')} />}
