@@ -132,6 +132,55 @@ test('Acceptance check 9: Offline drawing', async ({ company, page }) => {
   await expect(text(page, 'Latest')).toHaveCount(1);
 });
 
+test('a fail with no signal keeps its photo though saved at once, and stops the piece at the truck', async ({
+  company,
+  page,
+}) => {
+  const { project, person, memberPath } = await startShop(company);
+  const load = await project.plan(project.ids);
+  await signIn(page, person, memberPath);
+  await expect(text(page, 'No inspections yet')).toBeVisible();
+  setOffline(company, true);
+  await button(page, 'Add inspection').click();
+  await page.getByLabel('Item').fill('Weld');
+  await page.getByRole('tab', { name: 'Fail' }).click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Camera').click();
+  const picking = await chooser;
+  await button(page, 'Save').click();
+  const { name, type, bytes } = await phonePhoto();
+  await picking.setFiles({ name, mimeType: type, buffer: bytes });
+  await expect(text(page, 'On hold · Inspection')).toBeVisible();
+
+  await page.goto(`/app/scan?projectId=${project.id}&shipmentId=${load.id}`);
+  await page.getByLabel('Type a mark').fill('M1');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Load it anyway')).toBeVisible();
+
+  setOffline(company, false);
+  await expect
+    .poll(async () => (await person.get(`${memberPath}/inspections`)).items[0]?.photoIds.length, {
+      timeout: 60_000,
+    })
+    .toBe(1);
+});
+
+test('a wrong drawing and a wrong photo are removed', async ({ company, page }) => {
+  const { project, memberPath } = await startShop(company);
+  await issueDrawing(company.admin, project, 'S-101', 'A');
+  await issueDrawing(company.admin, project, 'S-101', 'B');
+  await company.admin.upload(`${project.path}/photos`, await phonePhoto(), { memberId: project.ids[0] });
+  await signIn(page, company.admin, memberPath);
+  await button(page, 'Remove photo').click();
+  await button(page, 'Remove').click();
+  await expect(text(page, 'No photos yet')).toBeVisible();
+
+  await button(page, /Rev B.*Latest/).click();
+  await button(page, 'Remove this revision').click();
+  await button(page, 'Remove').click();
+  await expect(button(page, /Rev A.*Latest/)).toBeVisible();
+});
+
 test('several drawings upload at once, and a refused one stays with its reason', async ({
   company,
   page,

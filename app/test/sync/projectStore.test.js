@@ -187,3 +187,28 @@ test('when access ends, the project’s members and downloads leave the device',
   await until(() => kept().length === 0);
   expect(app.projectStore(project.id).getState()).toMatchObject({ data: undefined, error: { status: 403 } });
 });
+
+test('a queued fail holds the member at once, and only a pass of that item takes it back', async () => {
+  const { app, project, view } = await phoneOn(2);
+  const heldOf = () => viewOf(app, project).members.map((member) => member.held);
+  const inspect = (place, item, result) =>
+    app.queueInspection(view, { memberId: view.members[place].id, item, result, photos: [] }, 'B');
+  await setSignal(server, app, false);
+  await inspect(0, 'Weld', 'fail');
+  await inspect(1, 'Weld', 'hold');
+  expect(heldOf()).toEqual([true, true]);
+  await inspect(0, 'Paint', 'pass');
+  await inspect(1, 'weld', 'pass');
+  expect(heldOf()).toEqual([true, false]);
+
+  await setSignal(server, app, true);
+  await drained(app);
+  expect(heldOf()).toEqual([true, false]);
+});
+
+test('a typed mark is found in a project that was never opened on the device', async () => {
+  const project = await server.addProject([{ mark: 'K-7' }, { mark: 'K-70' }]);
+  const person = await server.addPerson({ roles: ['production.view'], projectIds: [project.id] });
+  const { matches } = await (await signedInPhone(server, person)).findScanned('k7');
+  expect(matches).toMatchObject([{ pieces: [{ mark: 'K-7' }] }]);
+});

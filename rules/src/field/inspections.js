@@ -1,3 +1,5 @@
+export const holdReason = ({ item, remarks }) => (remarks ? `${item}: ${remarks}` : item);
+
 /** The fail or hold that still stands after one item's inspections, which are given oldest first. */
 function standingFault(inspections) {
   let standing = [];

@@ -27,6 +27,7 @@ export const photoSchema = z.object({
   takenAt: instant,
   uploadedBy: id,
   uploadedByName: z.string(),
+  inInspection: z.boolean(),
   uploadState: z.literal('done'),
 });
 
@@ -57,6 +58,7 @@ export const inspectionSchema = z.object({
   inspectorId: id,
   inspectorName: z.string(),
   at: instant,
+  version: z.int(),
 });
 
 export const drawingInput = z.object({

@@ -32,14 +32,15 @@ export const ACCESS = {
     POST /projects/{id}/photos, POST /photos, POST /inspections`,
   'field admin': 'POST /projects/{id}/holds/lift',
   'field planner admin':
-    'POST /shipments/{id}/scans, POST /shipments/{id}/unload, POST /shipments/{id}/status',
+    'POST /shipments/{id}/scans, POST /shipments/{id}/unload, POST /shipments/{id}/status, DELETE /photos/{id}',
   'planner admin outsider': 'POST /projects',
   'planner admin': `
     PATCH /projects/{id}, POST /projects/{id}/members, PATCH /members/{id}, POST /projects/{id}/members/plan,
     POST /projects/{id}/members/retire, POST /projects/{id}/members/restore,
     POST /shipments, PATCH /shipments/{id}, DELETE /shipments/{id}, POST /shipments/{id}/members,
     POST /projects/{id}/imports, GET /projects/{id}/imports, GET /imports/{id}, DELETE /imports/{id},
-    GET /imports/{id}/changes, POST /imports/{id}/preview, POST /imports/{id}/apply, POST /projects/{id}/drawings`,
+    GET /imports/{id}/changes, POST /imports/{id}/preview, POST /imports/{id}/apply, POST /projects/{id}/drawings,
+    DELETE /drawings/{id}`,
 
   // The clerk's notice and event, for the department's employees
   'employee planner approver field clerk': `

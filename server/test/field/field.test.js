@@ -66,7 +66,7 @@ test('files and rows reach only those who may read the project', async () => {
   const memberId = project.ids[1];
   const photo = await admin.upload(photos, small, { memberId });
   const inspection = await inspect(admin, memberId, 'Weld', 'pass', { photoIds: [photo.id] });
-  assert.deepEqual(inspection.photos, [photo]);
+  assert.deepEqual(inspection.photos, [{ ...photo, inInspection: true }]);
   const drawing = await issueDrawing(admin, project, 'GA-1', 'A');
   for (const key of [photo.fileKey, photo.thumbnailKey, drawing.fileKey]) {
     assert.ok((await partner.download(key)).length > 0);
@@ -145,4 +145,33 @@ test('the latest revision is the one issued last, whatever its label', async () 
 
   await Promise.all(['1', '2', '3'].map((revision) => issue('S-3', revision)));
   assert.equal((await list({ drawingNo: 'S-3' })).filter((line) => line.endsWith('*')).length, 1);
+});
+
+test('a wrong drawing is removed with its file, and the revision before it is the latest again', async () => {
+  const right = await issueDrawing(admin, project, 'W-1', 'A');
+  const wrong = await issueDrawing(admin, project, 'W-1', 'B');
+  await assert.rejects(partner.delete(`/drawings/${wrong.id}`), { status: 403 });
+  await admin.delete(`/drawings/${wrong.id}`);
+  assert.equal((await partner.get(`/drawings/${right.id}`)).isLatest, true);
+  await assert.rejects(admin.get(`/files/${wrong.fileKey}/url`), { status: 403 });
+  assert.equal((await issueDrawing(admin, project, 'W-1', 'B')).isLatest, true);
+});
+
+test("a photo is removed by its author or a manager, unless it is an inspection's", async () => {
+  const add = (person) => person.upload(photos, small);
+  const [own, overseen, others, evidence] = await Promise.all([partner, partner, admin, partner].map(add));
+  await inspect(partner, project.ids[0], 'Removal', 'pass', { photoIds: [evidence.id] });
+
+  await partner.delete(`/photos/${own.id}`);
+  await admin.delete(`/photos/${overseen.id}`);
+  await assert.rejects(partner.delete(`/photos/${others.id}`), { status: 403 });
+  await assert.rejects(admin.delete(`/photos/${evidence.id}`), { code: 'photo_in_inspection' });
+  await company.queryAs(partner, (db) => db.deleteFrom('photos').where('id', '=', others.id).execute());
+
+  const left = (await admin.everyItem(photos)).map(({ id }) => id);
+  assert.deepEqual(
+    [own, overseen, others, evidence].map(({ id }) => left.includes(id)),
+    [false, false, true, true],
+  );
+  await assert.rejects(partner.get(`/files/${own.thumbnailKey}/url`), { status: 403 });
 });

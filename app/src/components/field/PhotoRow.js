@@ -1,14 +1,19 @@
+import { mayRemovePhoto } from '@portal/rules/field/photos.js';
+import { Trash2 } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { formatDateTime, joinParts } from '../../helpers/format';
-import { useLocalPicture } from '../../hooks/field/useRecords';
+import { useLocalPicture, useRemovePhoto } from '../../hooks/field/useRecords';
 import { useStoredFile } from '../../hooks/useStoredFile';
 import { makeStyles } from '../../hooks/useTheme';
 import { showError } from '../../libs/toast';
+import { currentUser } from '../../redux/store';
 import { downloadFile } from '../../sync/downloads';
 import { queuedFile } from '../../sync/outbox/outbox';
 import { PictureViewer } from '../attachments/PictureViewer';
+import { confirm } from '../dialogs';
+import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Spinner } from '../Spinner';
 import { QueuedState } from './QueuedState';
@@ -35,9 +40,22 @@ function QueuedPhoto({ photo: { entry, takenAt }, title }) {
   );
 }
 
+function RemoveButton({ photo }) {
+  const { t } = useTranslation();
+  const removal = useRemovePhoto();
+  async function remove() {
+    const question = { title: t('field.removePhotoAsk'), message: t('field.removePhotoHint'), danger: true };
+    if (await confirm({ ...question, confirmLabel: t('common.remove') }))
+      await removal.mutateAsync(photo.id).catch(showError);
+  }
+  return <IconButton icon={Trash2} size={19} color="muted" label={t('field.removePhoto')} onPress={remove} />;
+}
+
 function SavedPhoto({ photo, title, withMark }) {
   const { projectId } = photo;
   const thumbnail = useStoredFile(photo.thumbnailKey, { projectId });
+  const user = currentUser();
+  const removable = user && !photo.inInspection && mayRemovePhoto(user, photo);
   const [opening, setOpening] = useState(false);
   const [picture, setPicture] = useState(null);
 
@@ -54,6 +72,7 @@ function SavedPhoto({ photo, title, withMark }) {
         subtitle={joinParts(withMark && photo.mark, photo.uploadedByName, formatDateTime(photo.takenAt))}
         end={opening ? <Spinner /> : undefined}
         onPress={open}
+        after={removable ? <RemoveButton photo={photo} /> : undefined}
       />
       {picture && <PictureViewer pictures={[picture]} index={0} onClose={() => setPicture(null)} />}
     </>

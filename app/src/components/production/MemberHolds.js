@@ -14,10 +14,10 @@ function openHolds(member, recorded = []) {
         line.holdIds ? !line.holdIds.includes(id) : line.cause && line.cause !== cause,
       );
     if (line.kind !== 'held') return holds;
-    return [
-      ...holds.filter(({ cause }) => cause !== 'person'),
-      { cause: 'person', reason: line.reason, at: line.at },
-    ];
+    const added = { cause: line.details.cause, reason: line.reason, at: line.at };
+    const isReplaced = ({ cause, reason }) =>
+      cause === added.cause && (cause === 'person' || reason === added.reason);
+    return [...holds.filter((hold) => !isReplaced(hold)), added];
   }, recorded);
 }
 
@@ -34,14 +34,20 @@ export function MemberHolds({ store, member, record }) {
   if (holds.length === 0)
     return <Banner tone="danger" icon={CirclePause} title={t('members.onHold')} action={lift()} />;
 
+  // The hold of an inspection that is still queued has no id to be lifted by.
+  const liftOne = (id, cause) =>
+    cause === 'person' || id
+      ? lift({ ...(cause === 'person' ? { cause } : { holdIds: [id] }), stillHeld: holds.length > 1 })
+      : undefined;
+
   return holds.map(({ id, cause, reason, byName, at }) => (
     <Banner
-      key={id ?? cause}
+      key={id ?? `${cause} ${reason}`}
       tone="danger"
       icon={CirclePause}
       title={joinParts(t('members.onHold'), cause !== 'person' && t(`members.causes.${cause}`))}
       message={reason}
-      action={lift({ ...(cause === 'person' ? { cause } : { holdIds: [id] }), stillHeld: holds.length > 1 })}
+      action={liftOne(id, cause)}
     >
       <Text variant="caption" color="danger">
         {joinParts(byName, formatDateTime(at))}

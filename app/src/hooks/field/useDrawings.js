@@ -5,6 +5,7 @@ import { newId } from '../../libs/ids';
 import { downloadFile } from '../../sync/downloads';
 import { openedDrawings, readDrawing } from '../../sync/field/openedDrawings';
 import { refreshTopic } from '../../sync/topics';
+import { useDirectWrite } from '../useDirectWrite';
 import { usePagedList } from '../usePagedList';
 
 /** `filter` is `{q}` or `{drawingNo}`. With no signal and no stored list, it gives the drawings opened before. */
@@ -30,6 +31,8 @@ export function useDrawings(projectId, filter) {
 
 export const useDrawing = (id) =>
   useQuery({ queryKey: ['drawings', 'one', id], queryFn: () => readDrawing(id), staleTime: 0 });
+
+export const useRemoveDrawing = () => useDirectWrite({ write: fieldApi.removeDrawing, topics: ['drawings'] });
 
 /** The drawing's PDF on the device, with the `progress` of its first download. */
 export function useDrawingFile({ fileKey, projectId }) {

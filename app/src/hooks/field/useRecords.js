@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fieldApi } from '../../api/fieldApi';
+import { INSPECTION_KIND } from '../../sync/production/pendingChanges';
+import { useDirectWrite } from '../useDirectWrite';
 import { useOutboxEntries } from '../useOutbox';
 import { usePagedList } from '../usePagedList';
 
@@ -24,12 +26,14 @@ export function usePhotos(projectId, memberId) {
   return withQueued(list, entries, 'takenAt');
 }
 
+export const useRemovePhoto = () => useDirectWrite({ write: fieldApi.removePhoto, topics: ['photos'] });
+
 export function useInspections(projectId, memberId) {
   const list = usePagedList({
     queryKey: ['inspections', projectId, memberId],
     fetchPage: (cursor) => fieldApi.inspections(memberId, { cursor }),
   });
-  const entries = useOutboxEntries('inspection.').filter(
+  const entries = useOutboxEntries(INSPECTION_KIND).filter(
     ({ request }) => request.body?.memberId === memberId,
   );
   return withQueued(list, entries, 'at');

@@ -16,6 +16,7 @@ import { useInspections } from '../../hooks/field/useRecords';
 import { useMember } from '../../hooks/production/useMembers';
 import { useForm } from '../../hooks/useForm';
 import { showToast } from '../../libs/toast';
+import { currentUser } from '../../redux/store';
 import { queueInspection } from '../../sync/field/queueRecords';
 
 const schema = inspectionInput.omit({ photoIds: true }).extend({ photos: photosInput });
@@ -63,7 +64,7 @@ function InspectionForm({ store, member, navigation }) {
         form={form}
         name="result"
         label={t('field.result')}
-        hint={t('field.resultHint')}
+        hint={t(currentUser()?.kind === 'partner' ? 'field.partnerResultHint' : 'field.resultHint')}
         options={RESULTS.map((value) => ({ value, label: t(`field.results.${value}`) }))}
       />
       <ValuesField form={form} />

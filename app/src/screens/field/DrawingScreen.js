@@ -1,15 +1,18 @@
-import { TriangleAlert } from 'lucide-react-native';
+import { Trash2, TriangleAlert } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { confirm } from '../../components/dialogs';
 import { PdfView } from '../../components/field/PdfView';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { ProgressBar } from '../../components/ProgressBar';
 import { LoadFailure } from '../../components/QueryState';
 import { Screen, usePageStyles } from '../../components/Screen';
 import { formatDate, joinParts } from '../../helpers/format';
-import { useDrawing, useDrawingFile } from '../../hooks/field/useDrawings';
+import { useDrawing, useDrawingFile, useRemoveDrawing } from '../../hooks/field/useDrawings';
+import { useHasScreen } from '../../hooks/useScreens';
+import { showError, showToast } from '../../libs/toast';
 
 function Sheets({ drawing }) {
   const { t } = useTranslation();
@@ -32,6 +35,19 @@ function Sheets({ drawing }) {
 
 export default function DrawingScreen({ route, navigation }) {
   const { t } = useTranslation();
+  const query = useDrawing(route.params.drawingId);
+  const mayRemove = useHasScreen('UploadDrawings');
+  const removal = useRemoveDrawing();
+
+  async function remove({ id, drawingNo, revision }) {
+    const title = t('field.removeDrawingAsk', { drawingNo, revision });
+    const message = t('field.removeDrawingHint');
+    if (!(await confirm({ title, message, confirmLabel: t('common.remove'), danger: true }))) return;
+    await removal.mutateAsync(id);
+    showToast(t('field.drawingRemoved'));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   const outdated = ({ id, revision }) => (
     <Banner
       tone="warning"
@@ -42,12 +58,19 @@ export default function DrawingScreen({ route, navigation }) {
     />
   );
   return (
-    <LoadedScreen query={useDrawing(route.params.drawingId)} title={t('field.drawing')}>
+    <LoadedScreen query={query} title={t('field.drawing')}>
       {(drawing) => (
         <Screen
           scroll={false}
           title={drawing.drawingNo}
           subtitle={joinParts(t('field.rev', { revision: drawing.revision }), formatDate(drawing.issuedOn))}
+          actions={[
+            mayRemove && {
+              icon: Trash2,
+              label: t('field.removeDrawing'),
+              onPress: () => remove(drawing).catch(showError),
+            },
+          ]}
           top={!drawing.isLatest && outdated(drawing.latest)}
         >
           <Sheets key={drawing.id} drawing={drawing} />

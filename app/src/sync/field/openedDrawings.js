@@ -1,4 +1,5 @@
 import { drawingKey, nameKey } from '@portal/rules/field/names.js';
+import { isUnavailable } from '../../api/ApiError';
 import { fieldApi } from '../../api/fieldApi';
 import { fileStore } from '../../libs/fileStore';
 import { downloadedFile } from '../downloads';
@@ -10,6 +11,13 @@ const folderOf = (projectId, userId = currentUserId()) => `${projectPlace(userId
 const readRecord = async (projectId, id) =>
   JSON.parse(await fileStore.readText(`${folderOf(projectId)}/${id}`));
 
+/** A revision that was removed as wrong must not open again with no signal. */
+async function forgetDrawing(id) {
+  for (const projectId of await projectsOnDevice()) {
+    if (await readRecord(projectId, id)) await fileStore.remove(`${folderOf(projectId)}/${id}`);
+  }
+}
+
 export async function readDrawing(id) {
   const userId = currentUserId();
   try {
@@ -20,6 +28,7 @@ export async function readDrawing(id) {
     );
     return drawing;
   } catch (error) {
+    if (isUnavailable(error)) await forgetDrawing(id);
     if (error.code !== 'network') throw error;
     const records = await Promise.all(
       (await projectsOnDevice()).map((projectId) => readRecord(projectId, id)),

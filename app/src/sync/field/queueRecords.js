@@ -1,5 +1,6 @@
 import { ApiError } from '../../api/ApiError';
 import { answerOf, cancelIfUnsent, enqueue } from '../outbox/outbox';
+import { INSPECTION_KIND } from '../production/pendingChanges';
 import { dropDraftPhotos, openDraftPhoto } from './draftPhotos';
 
 async function queuePhoto(photo, { projectId, memberId, caption }, name) {
@@ -39,7 +40,7 @@ export function queueInspection(store, { photos, ...inspection }, name) {
   return queueWithPhotos({ photos, projectId, memberId, caption: item }, name, (entries) => {
     const photoIds = entries.map((entry) => answerOf(entry, 'id'));
     return enqueue({
-      kind: 'inspection.add',
+      kind: INSPECTION_KIND,
       request: { method: 'POST', path: '/inspections', body: { ...inspection, ...made, photoIds } },
       subject: `inspections/${memberId}`,
       label: { key: 'field.queuedInspection', values: { name, item } },

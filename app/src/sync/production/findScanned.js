@@ -39,7 +39,7 @@ async function findMark(text, here) {
     await forEachProjectOnDevice(
       (view) => void (view.project.archivedAt || views.set(view.project.id, view)),
     );
-    const found = await askServer(() => membersApi.search(text, MOST_PIECES));
+    const found = await askServer(() => membersApi.search({ q: text, leading: true, limit: MOST_PIECES }));
     for (const { projectId } of found?.items.filter(isMeant) ?? []) {
       if (!views.has(projectId)) views.set(projectId, await freshView(projectId));
     }

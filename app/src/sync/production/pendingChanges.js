@@ -1,10 +1,13 @@
 import { dateIn } from '@portal/rules/common/dates.js';
+import { holdReason } from '@portal/rules/field/inspections.js';
+import { nameKey } from '@portal/rules/field/names.js';
 import { planMove } from '@portal/rules/production/moves.js';
 import { currentUser } from '../../redux/store';
 import { enqueue } from '../outbox/outbox';
 import { membersNamed, SHIPMENT_PLANS } from './shipmentPlans';
 
 export const KIND_PREFIX = 'production.';
+export const INSPECTION_KIND = `${KIND_PREFIX}inspect`;
 
 export { membersNamed };
 
@@ -23,6 +26,13 @@ const PLANS = {
     return { steps: [{ members: membersNamed(view, memberIds), fields: { held: true }, line }] };
   },
 
+  // A pass lifts nothing here: only the server knows what else holds the member.
+  inspect(view, inspection) {
+    if (inspection.result === 'pass') return { steps: [] };
+    const line = { kind: 'held', reason: holdReason(inspection), details: { cause: 'inspection' } };
+    return { steps: [{ members: membersNamed(view, [inspection.memberId]), fields: { held: true }, line }] };
+  },
+
   lift(view, { memberIds, holdIds, cause, reason }, _who, { stillHeld = false }) {
     const members = membersNamed(view, memberIds).filter((member) => member.held);
     return {
@@ -30,6 +40,14 @@ const PLANS = {
     };
   },
 };
+
+/** Of one item's queued inspections only the last decides, so a pass takes back an unsent fail. */
+export function withoutSuperseded(entries) {
+  const itemOf = ({ request: { body } }) => `${body.memberId} ${nameKey(body.item)}`;
+  const inspections = entries.filter(({ kind }) => kind === INSPECTION_KIND);
+  const last = new Map(inspections.map((entry) => [itemOf(entry), entry]));
+  return entries.filter((entry) => entry.kind !== INSPECTION_KIND || last.get(itemOf(entry)) === entry);
+}
 
 /** The `who` that the rules take, for a change made at `at`. */
 export function whoAt(at = new Date().toISOString()) {

@@ -1,5 +1,5 @@
 import { totalsOf } from '@portal/rules/production/figures.js';
-import { planFor } from './pendingChanges';
+import { planFor, withoutSuperseded } from './pendingChanges';
 
 function draftOf({ members, index, shipments }) {
   const draft = {
@@ -37,7 +37,8 @@ function carryOut(draft, { steps, shipments = draft.shipments }, entry) {
  * server's own rules. A member that they change has `unsent`, its history lines still to come. When
  * entries were only added since `previous`, only those are applied.
  */
-export function viewOf({ head, table }, entries, previous) {
+export function viewOf({ head, table }, queued, previous) {
+  const entries = withoutSuperseded(queued);
   const ids = entries.map((entry) => entry.id);
   const sameCopy = previous?.source.head === head && previous.source.table === table;
   const continues = sameCopy && previous.source.ids.every((id, at) => id === ids[at]);

@@ -28,6 +28,7 @@ const MODULES = [
   'sync/outbox/outbox',
   'sync/personal',
   'sync/production/findMembers',
+  'sync/production/findScanned',
   'sync/production/memberChanges',
   'sync/production/projectStore',
   'sync/queryClient',

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { pageOf } from '#platform/database/paging.js';
-import { recordFile } from '#platform/files/records.js';
+import { dropFiles, recordFile } from '#platform/files/records.js';
 import { againstRule, invalidField, unavailable } from '#platform/refusals.js';
 import { drawingKey, nameKey } from '#rules/field/names.js';
+import { audit } from '../accounts/audit.js';
 import { whoOf } from '../production/plans.js';
 import { checkProject, lockProject } from '../production/projectLock.js';
 
@@ -68,4 +69,21 @@ export async function addDrawing(ctx, { projectId, drawingNo, revision, ...input
   await rankRevisions(ctx, { projectId, ...keys });
   ctx.live.toProject(projectId, { topic: 'drawings', projectId });
   return readDrawing(ctx, id);
+}
+
+/** For a wrong file, number or label. The revision before it becomes the latest again. */
+export async function removeDrawing(ctx, id) {
+  const drawing = await readDrawing(ctx, id);
+  const { projectId, drawingNo, revision } = drawing;
+  const project = await lockProject(ctx, projectId);
+  await ctx.db
+    .deleteFrom('drawings')
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirstOrThrow(unavailable);
+  await dropFiles(ctx, { type: 'drawing', id });
+  await rankRevisions(ctx, { projectId, numberKey: drawingKey(drawingNo) });
+  await audit(ctx, 'drawing_removed', `${project.code} · ${drawingNo} · ${revision}`);
+  ctx.live.toProject(projectId, { topic: 'drawings', projectId });
+  return drawing;
 }

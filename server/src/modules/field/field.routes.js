@@ -14,9 +14,9 @@ import {
 } from '#rules/field/schemas.js';
 import { MANAGE_ROLES, VIEW_ROLES, WORK_ROLES } from '#rules/production/roles.js';
 import { checkProject } from '../production/projectLock.js';
-import { addDrawing, listDrawings, readDrawing } from './drawings.js';
+import { addDrawing, listDrawings, readDrawing, removeDrawing } from './drawings.js';
 import { addInspection, listInspections } from './inspections.js';
-import { addPhoto, dropOriginal, findOriginal, listPhotos } from './photos.js';
+import { addPhoto, dropOriginal, findOriginal, listPhotos, removePhoto } from './photos.js';
 import { storePicture } from './pictures.js';
 
 const params = idParams;
@@ -66,6 +66,12 @@ function photoRoutes(api) {
         return addPhoto(ctx, photo, picture);
       });
     },
+  );
+
+  api.delete(
+    '/photos/:id',
+    options({ roles: [...WORK_ROLES, ...MANAGE_ROLES] }, 'Remove a photo', { params }, photoSchema),
+    ({ ctx, params }) => removePhoto(ctx, params.id),
   );
 }
 
@@ -121,6 +127,12 @@ function drawingRoutes(api) {
       const file = await api.files.put(request.upload);
       return request.transact((ctx) => addDrawing(ctx, { ...fields, projectId }, file));
     },
+  );
+
+  api.delete(
+    '/drawings/:id',
+    options({ roles: MANAGE_ROLES }, 'Remove a revision', { params }, drawingDetailSchema),
+    ({ ctx, params }) => removeDrawing(ctx, params.id),
   );
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { pageOf } from '#platform/database/paging.js';
 import { invalidField, unavailable } from '#platform/refusals.js';
-import { holdChange } from '#rules/field/inspections.js';
+import { holdChange, holdReason } from '#rules/field/inspections.js';
 import { nameKey } from '#rules/field/names.js';
 import { liftHolds, setHolds } from '../production/holds.js';
 import { isAmong, namedMembers, refusalOf, whoOf } from '../production/plans.js';
@@ -13,6 +13,7 @@ const selectInspections = (db) =>
     .selectFrom('inspections')
     .select(['id', 'projectId', 'memberId', 'item', 'result', 'values', 'remarks', 'inspectorId', 'at'])
     .select([
+      'version',
       sql`person_name(inspector_id)`.as('inspectorName'),
       sql`to_json(array(select photo_id from inspection_photos where inspection_id = id order by place))`.as(
         'photoIds',
@@ -91,7 +92,7 @@ export async function addInspection(ctx, { memberId, item, result, values, remar
   const added = history.find(({ id }) => id === saved.id);
   const change = holdChange(history, added);
   const hold = { memberIds: [memberId], cause: 'inspection', at };
-  const reason = remarks ? `${item}: ${remarks}` : item;
+  const reason = holdReason({ item, remarks });
   if (change === 'set') await setHolds(ctx, project, { ...hold, key: itemKey, reason });
   if (change === 'lift') await liftHolds(ctx, project, { ...hold, keys: [itemKey], reason });
 

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { pageOf } from '#platform/database/paging.js';
-import { recordFile } from '#platform/files/records.js';
-import { invalidField } from '#platform/refusals.js';
+import { dropFiles, recordFile } from '#platform/files/records.js';
+import { againstRule, invalidField, unavailable } from '#platform/refusals.js';
+import { mayRemovePhoto } from '#rules/field/photos.js';
+import { audit } from '../accounts/audit.js';
 import { namedMembers, whoOf } from '../production/plans.js';
 import { checkProject, lockProject } from '../production/projectLock.js';
 
@@ -13,6 +15,7 @@ export const selectPhotos = (db) =>
     .select([
       sql`(select mark from members where id = member_id and project_id = photos.project_id)`.as('mark'),
       sql`person_name(uploaded_by)`.as('uploadedByName'),
+      sql`(select count(*) > 0 from inspection_photos where photo_id = photos.id)`.as('inInspection'),
       sql`'done'`.as('uploadState'),
     ]);
 
@@ -40,6 +43,20 @@ export async function addPhoto(ctx, { projectId, memberId, caption, takenAt }, p
     .execute();
   ctx.live.toProject(projectId, { topic: 'photos', projectId });
   return selectPhotos(ctx.db).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+export async function removePhoto(ctx, id) {
+  const read = () => selectPhotos(ctx.db).where('id', '=', id).executeTakeFirstOrThrow(unavailable);
+  const project = await lockProject(ctx, (await read()).projectId);
+  const photo = await read();
+  if (!mayRemovePhoto(ctx.user, photo)) throw unavailable();
+  if (photo.inInspection)
+    throw againstRule('photo_in_inspection', 'A photo that is part of an inspection stays.');
+  await ctx.db.deleteFrom('photos').where('id', '=', id).execute();
+  await dropFiles(ctx, { type: 'photo', id });
+  await audit(ctx, 'photo_removed', project.code, photo.mark ? { marks: [photo.mark] } : {});
+  ctx.live.toProject(project.id, { topic: 'photos', projectId: project.id });
+  return photo;
 }
 
 const isLooseUpload = (key, user) => (eb) => eb.and({ key, uploadedBy: user.id }).and('itemId', 'is', null);

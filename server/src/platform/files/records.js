@@ -47,3 +47,12 @@ export async function attachFiles(ctx, item, keys) {
   }
   return wanted.map((key) => files.find((file) => file.key === key));
 }
+
+/** Deletes the files of an item that is gone. Their signed addresses stop working at once. */
+export const dropFiles = (ctx, item) =>
+  ctx.elevated(() =>
+    ctx.db
+      .deleteFrom('files')
+      .where((eb) => eb.and({ itemType: item.type, itemId: item.id }))
+      .execute(),
+  );
