@@ -1,5 +1,5 @@
 import { Vector3 } from 'three/src/math/Vector3.js';
-import { pan, poseLookingAt } from './camera/pose.js';
+import { poseLookingAt } from './camera/pose.js';
 import { MOTION_DETAILS } from './FrameLoop.js';
 import { REST_PIXELS } from './scene/detail.js';
 
@@ -14,11 +14,6 @@ const DETAILS = {
 /** What tests and benchmarks use to drive the page frame by frame. Points are relative to the model's origin. */
 export const probeOf = (viewer) => ({
   lookAt: (camera) => viewer.rig.jumpTo(poseLookingAt(camera)),
-  /** Slides the picture by device pixels, or by fractions of one. */
-  shift(right, down) {
-    const { height } = viewer.canvas;
-    viewer.rig.jumpTo(pan(viewer.rig.pose, right / height, down / height));
-  },
   /** Draws at once: 'rest', 'moving' as on a device that cannot keep up, or the 'full' geometry. */
   draw: (detail = 'rest') => viewer.loop.drawNow(DETAILS[detail]),
   pick: (x, y, radius) => viewer.pickAt({ x, y }, radius)?.serial ?? null,

@@ -11,8 +11,8 @@ import { Vector3 } from 'three/src/math/Vector3.js';
  */
 
 export const NORMAL_LENS = 0.42;
-/** So long a lens that plans and elevations show next to no perspective. */
-const FLAT_LENS = 0.004;
+/** So long a lens that plans and elevations have no perspective: a floor hides those below it to the pixel. */
+const FLAT_LENS = 0.00002;
 
 export const VIEWS = {
   home: { yaw: 0.62, pitch: 0.5, lens: NORMAL_LENS },

@@ -1,4 +1,4 @@
-import { createProgramInfo, setUniforms } from 'twgl.js';
+import { createProgramInfos, setUniforms } from 'twgl.js';
 import { LAYER } from '../../protocol.js';
 import { LOOKS_WIDTH, channelsOf } from '../Looks.js';
 import { REST_PIXELS, chooseDetail } from '../scene/detail.js';
@@ -11,9 +11,7 @@ import { upload } from './upload.js';
 
 const HAZE = 0.3;
 const GHOST_WASH = 0.94;
-const EDGE_INK = [0.52, 1];
-const CAP_INK = [0.4, 1];
-const NO_INK = [1, 0];
+const INKS = { lit: [1, 0, 1], plain: [1, 0, 0], edge: [0.52, 1, 0], cap: [0.4, 1, 0] };
 /** The outline's outer band and the gap inside it, in CSS pixels. */
 const OUTLINE_WIDTHS = [4, 1.25];
 
@@ -21,7 +19,7 @@ const unitColor = (color) => channelsOf(color).map((channel) => channel / 255);
 
 /** Draws frames. It owns everything on the graphics card, and is made anew when the context comes back. */
 export class Renderer {
-  #programs = new Map();
+  #programs = {};
   #looksVersion = -1;
   #texture;
   #scene = null;
@@ -29,6 +27,7 @@ export class Renderer {
   #outline = null;
   #shared = null;
   #cut = false;
+  #depthSteps = 0;
 
   constructor(gl) {
     this.gl = gl;
@@ -43,8 +42,7 @@ export class Renderer {
   /** Drivers finish compiling at a program's first draw. An empty draw lets them do it while the model loads. */
   #warmUp() {
     const { gl } = this;
-    // Asking about a program waits for the driver, so all are made before it is given work.
-    for (const kind of ['lit', 'flat', 'ribbon']) this.#program(kind);
+    this.#compile(['mesh', 'ribbon']);
     this.#uploadLooks(new Uint8Array(LOOKS_WIDTH * 4));
     const empty = (runs, layout) =>
       upload(gl, { vertices: new Uint8Array(layout.stride), indices: new Uint16Array(5), runs }, layout);
@@ -66,6 +64,8 @@ export class Renderer {
       mesh.looksVersion = looks.version;
     }
     this.#cut = Boolean(section);
+    // Faces stand back from their edges. A long lens rounds depth more, and has more steps to spare.
+    this.#depthSteps = 2 + (64 * view.near) / view.far;
     this.#shared = {
       ...frameUniforms(view, theme),
       looks: this.#texture,
@@ -111,7 +111,7 @@ export class Renderer {
 
   #drawLayer(meshes, uniforms, { plain } = {}) {
     const { gl } = this;
-    const drawRun = (run, mode, kind, ink = NO_INK) => {
+    const drawRun = (run, mode, kind, ink = INKS.plain) => {
       const having = meshes.filter((mesh) => mesh[run]);
       if (having.length > 0) this.#use(kind, { ...uniforms, ink });
       for (const mesh of having) mesh[run].draw(mode);
@@ -119,16 +119,16 @@ export class Renderer {
     gl.enable(gl.DEPTH_TEST);
     gl.enable(gl.CULL_FACE);
     gl.cullFace(gl.BACK);
-    gl.polygonOffset(1, 2);
-    drawRun('triangles', gl.TRIANGLES, 'lit');
-    drawRun('lines', gl.LINES, 'flat');
-    if (!plain) drawRun('edges', gl.LINES, 'flat', EDGE_INK);
+    gl.polygonOffset(1, this.#depthSteps);
+    drawRun('triangles', gl.TRIANGLES, 'mesh', INKS.lit);
+    drawRun('lines', gl.LINES, 'mesh');
+    if (!plain) drawRun('edges', gl.LINES, 'mesh', INKS.edge);
     drawRun('ribbons', gl.TRIANGLES, 'ribbon');
     if (!this.#cut) return;
     // The inside of a solid shows only where the plane opens it, and there it reads as the cut face.
     gl.cullFace(gl.FRONT);
-    gl.polygonOffset(2, 4);
-    drawRun('triangles', gl.TRIANGLES, 'flat', CAP_INK);
+    gl.polygonOffset(2, 2 * this.#depthSteps);
+    drawRun('triangles', gl.TRIANGLES, 'mesh', INKS.cap);
   }
 
   #drawOutline(looks, view, theme, moving) {
@@ -143,18 +143,17 @@ export class Renderer {
     });
   }
 
-  #program(kind) {
-    const key = `${kind} ${this.#cut}`;
-    if (!this.#programs.has(key))
-      this.#programs.set(key, createProgramInfo(this.gl, shaderSources(kind, this.#cut)));
-    return this.#programs.get(key);
+  /** Asking about a program waits for the driver, so several are made at once. */
+  #compile(kinds) {
+    const sources = kinds.map((kind) => [kind + this.#cut, shaderSources(kind, this.#cut)]);
+    Object.assign(this.#programs, createProgramInfos(this.gl, Object.fromEntries(sources)));
   }
 
   #use(kind, uniforms) {
-    const program = this.#program(kind);
+    if (!this.#programs[kind + this.#cut]) this.#compile([kind]);
+    const program = this.#programs[kind + this.#cut];
     this.gl.useProgram(program.program);
     setUniforms(program, { ...this.#shared, ...uniforms });
-    return program;
   }
 }
 

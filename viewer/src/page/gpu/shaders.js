@@ -7,7 +7,7 @@ const header = (defines) =>
 
 const VARYINGS = (way) => `
 ${way} vec3 vColor;
-#ifdef LIT
+#ifdef MESH
 ${way} vec4 vSurface;
 #endif
 #ifdef CUT
@@ -31,7 +31,7 @@ uniform float pixel; // its size at one metre's depth
 uniform vec3 haze; // the depth where it starts, its gain a metre, its limit
 uniform vec3 backdrop;
 uniform vec4 wash; // a colour, and how much of it replaces the member's own
-uniform vec2 ink; // brightness, and how far it applies
+uniform vec3 ink; // brightness, how far it applies, and how far the light does
 uniform vec4 plane;
 ${VARYINGS('out')}
 void main() {
@@ -58,11 +58,10 @@ void main() {
   float tone = .98 - .11 * along;
   float hazy = clamp((depth - haze.x) * haze.y, 0., haze.z);
   vec3 color = mix(look.rgb, wash.rgb, wash.a);
-#ifdef LIT
-  float relief = clamp((pixels - 3.) / 6., 0., 1.) * (1. - .75 * wash.a);
+#ifdef MESH
+  float relief = clamp((pixels - 3.) / 6., 0., 1.) * (1. - .75 * wash.a) * ink.z;
   tone = mix(tone, .9, relief);
   vSurface = vec4(position - target, relief * (1. - hazy));
-#elif defined FLAT
   tone = mix(tone, ink.x, clamp((pixels - 6.) / 14., 0., 1.) * ink.y);
 #endif
   vColor = mix(color * mix(tone, 1., .7 * wash.a), backdrop, hazy);
@@ -78,9 +77,11 @@ ${VARYINGS('in')}
 out vec4 fragment;
 void main() {
   vec3 color = vColor;
-#ifdef LIT
-  vec3 normal = normalize(cross(dFdx(vSurface.xyz), dFdy(vSurface.xyz)));
-  color *= 1. + vSurface.w * (dot(normal, light) * .44 - .16);
+#ifdef MESH
+  // A line has no normal, and no relief either.
+  vec3 normal = cross(dFdx(vSurface.xyz), dFdy(vSurface.xyz));
+  float facing = dot(normal, light) * inversesqrt(dot(normal, normal) + 1e-30);
+  color *= 1. + vSurface.w * (facing * .44 - .16);
 #endif
 #ifdef CUT
   if (vBeyond > 0.) discard;

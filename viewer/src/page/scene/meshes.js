@@ -29,10 +29,22 @@ function widestEdge({ positions, edges: edgesOf }, longAxis) {
   return widest;
 }
 
+/** Triangles alone can fall between pixel centres, and the full geometry must show every member too. */
+function withCentreLine(form, { min, size, longAxis }) {
+  const end = (way) => min.map((low, axis) => low + size[axis] * (axis === longAxis ? way : 0.5));
+  const count = form.positions.length / 3;
+  return { ...form, positions: [...form.positions, ...end(0), ...end(1)], lines: [count, count + 1] };
+}
+
 /** Places the shapes of some parts, simplified unless `full`, into one mesh with three runs of indices. */
 export function expandMeshes(scene, list, cell, full) {
   const { parts, shapes, rotations } = scene;
-  const formOf = scene.formsAt(full ? 0 : cell);
+  const shapeForm = scene.formsAt(full ? 0 : cell);
+  function formOf(part) {
+    const shape = parts.shape[part];
+    const isHairline = full && shapes[shape].width < cell * CELLS_FOR_MESH && scene.isMain(part);
+    return isHairline ? withCentreLine(shapeForm(shape), shapes[shape]) : shapeForm(shape);
+  }
   function edgesOf(part, form) {
     const { width, thickness, longAxis } = shapes[parts.shape[part]];
     if (width >= cell * CELLS_FOR_EDGES) return form.edges();
@@ -44,7 +56,7 @@ export function expandMeshes(scene, list, cell, full) {
   let vertexCount = 0;
   const runs = { triangles: 0, lines: 0, edges: 0 };
   for (let i = 0; i < list.length; i++) {
-    const form = formOf(parts.shape[list[i]]);
+    const form = formOf(list[i]);
     vertexCount += form.positions.length / 3;
     runs.triangles += form.triangles.length;
     runs.lines += form.lines.length;
@@ -60,7 +72,7 @@ export function expandMeshes(scene, list, cell, full) {
   let vertex = 0;
   for (let i = 0; i < list.length; i++) {
     const part = list[i];
-    const form = formOf(parts.shape[part]);
+    const form = formOf(part);
     const { positions, triangles, lines } = form;
     const edges = edgesOf(part, form);
     for (let j = 0; j < triangles.length; j++) indices[triangleAt++] = vertex + triangles[j];

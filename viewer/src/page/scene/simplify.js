@@ -37,14 +37,15 @@ function stepsAcross(size, cell) {
 }
 
 function snap({ positions: source, min, size }, cell) {
+  // Plain arrays: a model has hundreds of small shapes, and a typed array is slow to make.
   const count = source.length / 3;
-  const keys = new Float64Array(count);
-  const snapped = new Float32Array(source.length);
+  const keys = new Array(count).fill(0);
+  const snapped = new Array(source.length).fill(0);
   for (let axis = 0; axis < 3; axis++) {
     const steps = stepsAcross(size[axis], cell);
     const scale = steps === 0 ? 0 : steps / size[axis];
     // Each plane sits at the mean of its vertices, so faces along the axes stay flat and in place.
-    const sums = new Float64Array((steps + 1) * 2);
+    const sums = new Array((steps + 1) * 2).fill(0);
     for (let i = axis; i < source.length; i += 3) {
       const plane = Math.round((source[i] - min[axis]) * scale);
       sums[plane * 2] += source[i];
@@ -60,7 +61,7 @@ function snap({ positions: source, min, size }, cell) {
 
   const byKey = new Map();
   const positions = [];
-  const merged = new Uint32Array(count);
+  const merged = new Array(count);
   for (let vertex = 0; vertex < count; vertex++) {
     let kept = byKey.get(keys[vertex]);
     if (kept === undefined) {
@@ -69,34 +70,36 @@ function snap({ positions: source, min, size }, cell) {
     }
     merged[vertex] = kept;
   }
-  return { positions: Float32Array.from(positions), merged };
+  return { positions, merged };
 }
 
 const normal = new Float64Array(3);
 
 function mergeTriangles(source, merged, positions) {
   const count = positions.length / 3;
+  const keyOf = (a, b, c) => (a * count + b) * count + c;
   const seen = new Set();
   const triangles = [];
   const slivers = [];
   for (let i = 0; i < source.length; i += 3) {
-    let a = merged[source[i]];
-    let b = merged[source[i + 1]];
-    let c = merged[source[i + 2]];
+    const a = merged[source[i]];
+    const b = merged[source[i + 1]];
+    const c = merged[source[i + 2]];
     if (a === b && b === c) continue;
-    if (areaVector(positions, a, b, c, normal) < 1e-10) {
+    if (a === b || b === c || c === a || areaVector(positions, a, b, c, normal) < 1e-10) {
       slivers.push(a, b, b, c);
       continue;
     }
-    while (a > b || a > c) [a, b, c] = [b, c, a];
-    const key = (a * count + b) * count + c;
+    // The same whichever corner the triangle starts from.
+    const key = Math.min(keyOf(a, b, c), keyOf(b, c, a), keyOf(c, a, b));
     if (!seen.has(key)) triangles.push(a, b, c);
     seen.add(key);
   }
   return { triangles, slivers };
 }
 
-const pairKey = (a, b) => (a < b ? a * 0x4000000 + b : b * 0x4000000 + a);
+// Small for small shapes, since a set is much quicker with integers of 31 bits.
+const pairKey = (a, b) => (a < b ? b * b + a : a * a + b);
 
 function distinctPairs(pairs, seen = new Set()) {
   const distinct = [];
@@ -116,7 +119,8 @@ function gap(positions, a, b) {
 
 /** Flattened triangles stand as lines, unless the remaining surface covers them already. */
 function linesLeft(slivers, triangles, positions, cell) {
-  const onSurface = new Uint8Array(positions.length / 3);
+  if (slivers.length === 0) return slivers;
+  const onSurface = new Array(positions.length / 3).fill(0);
   const sides = new Set();
   for (let i = 0; i < triangles.length; i++) {
     onSurface[triangles[i]] = 1;

@@ -52,7 +52,7 @@ export function outwardTriangles({ positions, indices }) {
 /** Pairs of vertices where the surface folds sharply. */
 export function creasesOf({ positions, indices }) {
   const vertexCount = positions.length / 3;
-  const normals = new Float32Array(indices.length);
+  const normals = new Array(indices.length).fill(0);
   const firstFace = new Map();
   const creases = [];
   for (let face = 0; face < indices.length; face += 3) {
