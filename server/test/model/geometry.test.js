@@ -114,6 +114,21 @@ test('a fingerprint changes with a length, a plate or a hole, and not with where
   assert.deepEqual(same, [true, true, true, false, false, false, false]);
 });
 
+test('a fingerprint tells a piece from its other hand, and not from itself turned', async () => {
+  const cleated = (side, placed) => {
+    const piece = { ...column('C-1', [0, 0, 0]), ...placed };
+    piece.parts.push({ ...piece.parts[1], id: 'cleat', size: [0.2, 0.01, 0.1], at: [0.3, side * 0.1, 3] });
+    return piece;
+  };
+  const { members } = await convert([
+    cleated(1),
+    cleated(1, { at: [9, 4, 1], along: [-0.6, 0.8, 0] }),
+    cleated(-1),
+  ]);
+  const same = members.map(({ fingerprint }) => isSameShape(fingerprint, members[0].fingerprint));
+  assert.deepEqual(same, [true, true, false]);
+});
+
 const slab = (top) => ({ type: 'IFCSLAB', id: 'slab', size: [30, 10, 0.2], at: [10, 0, top - 0.2] });
 const columnsAt = (xs, more) => xs.map((x) => column(`C-${x}`, [x, 0, 0], more));
 

@@ -1,6 +1,6 @@
 import { formatFingerprint } from '#rules/model/fingerprint.js';
 import { areaVectors } from './solid.js';
-import { dot, lengthOf, scaled, subtract } from './transforms.js';
+import { cross, dot, lengthOf, scaled, subtract } from './transforms.js';
 
 // Faces nearer to parallel than this count as one, and slivers have no direction to trust.
 const MIN_SINE = 0.02;
@@ -73,7 +73,8 @@ export const volumeOf = (solids) => solids.reduce((sum, { solid }) => sum + meas
 
 /**
  * How a piece's corners spread along its three principal directions, and how far their centre lies
- * from the centre of its surface. A new length, section, hole or plate position changes these.
+ * from the centre of its surface. A new length, section, hole or plate position changes these, and
+ * so does the other hand of a piece.
  */
 export function fingerprintOf(solids) {
   const start = solids[0].transform.slice(9);
@@ -113,12 +114,15 @@ export function fingerprintOf(solids) {
   const offset = subtract(mean, scaled(surface, 1 / totalArea));
   // The part of the offset that runs across a long piece, which the whole would drown.
   const trace = rows[0][0] + rows[1][1] + rows[2][2];
-  const across = subtract(
-    offset,
-    rows.map((row) => dot(row, offset) / trace),
-  );
+  const stretched = (vector) => rows.map((row) => dot(row, vector) / trace);
+  const along = stretched(offset);
+  const across = subtract(offset, along);
+  // Turning the piece leaves this volume as it is, and mirroring changes its sign. Scaled to a length
+  // no longer than the offset's least component, so that it is no noisier than the rest.
+  const volume = dot(cross(offset, along), stretched(along));
+  const hand = (volume * trace) / (variances[1] * lengthOf(offset) * lengthOf(across) + 1e-15);
   const radii = variances.map((value) => Math.sqrt(Math.max(value, 0)));
-  return formatFingerprint(count, [...radii, lengthOf(offset), lengthOf(across)]);
+  return formatFingerprint(count, [...radii, lengthOf(offset), lengthOf(across), hand]);
 }
 
 /** Of a symmetric 3 × 3 matrix, largest first. */
