@@ -6,6 +6,7 @@ export const LOOKS_WIDTH = 1024;
 /** '#rrggbb' as three numbers from 0 to 255. */
 export const channelsOf = (color) => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
 
+const FEW_MEMBERS = 200;
 const UNPAINTED = { palette: [{ color: '#AEB5C0' }], classes: '' };
 
 /** The colour and layer of every member, laid out as the texture that the shaders read. */
@@ -14,6 +15,7 @@ export class Looks {
   /** Red, green, blue and layer for each member index. */
   texels = new Uint8Array(0);
   version = 0;
+  #counts = [];
   #paint = UNPAINTED;
   #selected = new Set();
 
@@ -44,6 +46,11 @@ export class Looks {
     return layers;
   }
 
+  /** Whether a layer has so few members that they would be lost among the rest. */
+  isSparse(layer) {
+    return this.#counts[layer] <= FEW_MEMBERS;
+  }
+
   #fill() {
     const { serials } = this;
     const { palette, classes, fasteners = 0, surroundings = 0 } = this.#paint;
@@ -58,6 +65,8 @@ export class Looks {
         if (this.#selected.has(serials[i])) this.texels[i * 4 + 3] = LAYER.selected;
       }
     }
+    this.#counts = Object.values(LAYER).map(() => 0);
+    for (let i = 0; i < serials.length; i++) this.#counts[this.layerOf(i)]++;
     this.version++;
   }
 }

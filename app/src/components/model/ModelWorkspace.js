@@ -93,7 +93,7 @@ export function ModelWorkspace({ store, params }) {
           </View>
         </View>
         {bottom > 0 && (
-          <BottomPanel onHeight={(height) => height > 0 && setPanelHeight(height)}>
+          <BottomPanel height={panelHeight} onHeight={(height) => height > 0 && setPanelHeight(height)}>
             {tool === 'section' && <SectionControls view={view} />}
             {tool === 'replay' && (
               <ReplayControls replay={replay} onClose={() => view.change({ tool: null })} />

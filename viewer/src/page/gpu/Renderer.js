@@ -10,6 +10,8 @@ import { shaderSources } from './shaders.js';
 import { upload } from './upload.js';
 
 const HAZE = 0.3;
+/** A few members over the rest are drawn bold, and not faded by distance. */
+const STANDING_OUT = { thinnest: 5, haze: [0, 0, 0] };
 const GHOST_WASH = 0.94;
 const INKS = { lit: [1, 0, 1], plain: [1, 0, 0], edge: [0.52, 1, 0], cap: [0.4, 1, 0] };
 /** The outline's outer band and the gap inside it, in CSS pixels. */
@@ -82,10 +84,11 @@ export class Renderer {
       if (present.length === 0) continue;
       // Each layer shows through those below it. That needs no blending, which a deep model would saturate.
       if (covered) gl.clear(gl.DEPTH_BUFFER_BIT);
+      const standsOut = covered && looks.isSparse(layer);
       covered = true;
       if (layer === LAYER.selected) this.#drawOutline(looks, view, theme, moving);
       const wash = [...unitColor(theme.ghost), layer === LAYER.ghost ? GHOST_WASH : 0];
-      this.#drawLayer(present, { layer, wash, ...(layer === LAYER.selected && { haze: [0, 0, 0] }) }, detail);
+      this.#drawLayer(present, { layer, wash, ...(standsOut && STANDING_OUT) }, detail);
     }
   }
 
@@ -167,6 +170,7 @@ function frameUniforms(view, theme) {
     eye: view.eye.toArray(),
     target: view.pose.target,
     light: light.normalize().toArray(),
+    thinnest: 1,
     pixel: view.metresPerPixel,
     haze: [near + (far - near) * 0.2, HAZE / ((far - near) * 0.8), HAZE],
     backdrop: unitColor(theme.background),

@@ -27,6 +27,7 @@ uniform sampler2D looks;
 uniform float layer;
 uniform vec3 eye;
 uniform vec3 target;
+uniform float thinnest; // the pixels that a member's main part covers at least
 uniform float pixel; // its size at one metre's depth
 uniform vec3 haze; // the depth where it starts, its gain a metre, its limit
 uniform vec3 backdrop;
@@ -41,7 +42,7 @@ void main() {
 #ifdef RIBBON
   // Turn the quad to the eye, and give it the width that the part's cross-section has from there.
   vec3 across = vec3(acrossSteps), through = vec3(throughSteps), sight = position - eye;
-  float least = float(tag >> ${TAG.mainShift}) * .51 * pixel * length(sight);
+  float least = float(tag >> ${TAG.mainShift}) * .51 * thinnest * pixel * length(sight);
   vec3 outward = normalize(cross(across, through));
   sight = normalize(sight);
   vec3 side = normalize(cross(outward, sight) + across * 1e-8);
