@@ -178,6 +178,39 @@ test("imports and originals are for the project's managers, and its model for it
   await assert.rejects(outsider.get(`${project.path}/members.xlsx`), { status: 403 });
 });
 
+test('a Korean export has no English word, and imports again unchanged', async () => {
+  const rows = ['planned', 'fabricated', 'painted', 'inspected', 'inspected'].map((stage, at) => ({
+    mark: `${at}`,
+    drawingNo: `1-${at}`,
+    profile: '400',
+    weightKg: 10.5,
+    phase: '2',
+    plannedShipDate: '2027-03-02',
+    stage,
+  }));
+  const project = await addProject(company, rows);
+  const shipment = await project.plan(project.ids.slice(-1), { truckNo: '82가1234', destination: '현장' });
+  await admin.post(`/shipments/${shipment.id}/status`, { status: 'departed' });
+  await admin.post(`${project.path}/holds`, { memberIds: project.ids.slice(0, 1), reason: '확인' });
+  const exported = (of, what) => admin.get(`${of.path}/${what}.xlsx`, { language: 'ko' });
+
+  const bytes = await exported(project, 'members');
+  const sheets = [
+    ...(await readWorkbook(bytes)),
+    ...(await readWorkbook(await exported(project, 'shipments'))),
+  ];
+  const texts = sheets.flatMap(({ data }) => data.flat()).filter((cell) => typeof cell === 'string');
+  assert.deepEqual(
+    texts.filter((text) => /[a-z]{3}/i.test(text)),
+    [],
+  );
+
+  const copy = await addProject(company);
+  await importFile(admin, copy.id, { name: 'members.xlsx', bytes });
+  const firstEight = async (file) => (await readWorkbook(file))[0].data.map((row) => row.slice(0, 8));
+  assert.deepEqual(await firstEight(await exported(copy, 'members')), await firstEight(bytes));
+});
+
 test('exports keep text as text, and an exported list imports again unchanged', async () => {
   const marks = ['=1+1', '<b>', '007', '1-2', 'Total', 'Mark', '기둥-1', '007', 'Phase 1 total'];
   const rows = marks.map((mark, at) => ({
