@@ -63,6 +63,14 @@ test('a later list updates details, and leaves roles, passwords and empty cells 
   assert.deepEqual([name, departmentName, phone, roles], ['Renamed', 'Yard', '010-5', ['notice.post']]);
 });
 
+test('a department typed in several ways is added once', async () => {
+  const names = ['Bay 1.1', 'ＢＡＹ 1.1', 'bay1.1.', 'Bay 11'];
+  const plan = await preview(
+    ['ID,Name,Department', ...names.map((name, at) => `W${at},W,${name}`)].join('\n'),
+  );
+  assert.deepEqual(plan.newDepartments, ['Bay 1.1', 'Bay 11']);
+});
+
 test('bad rows are named by line, and nobody is added', async () => {
   const plan = await preview(
     'ID,Name,Department,Partner company,Access\nB1,Good,Yard,,\nb1,Twice,Yard,,\nB2,,Yard,,\nB3,Guest,Yard,Erectors,approver\nadmin,Guest,Yard,Erectors,',

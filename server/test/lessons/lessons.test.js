@@ -70,14 +70,19 @@ test('imported lessons follow the starters, and then all start again unless that
   const upload = (...rows) =>
     admin.upload('/lesson-plan/import', { name: 'a.csv', bytes: [headings, ...rows].join('\n') });
 
-  const { body } = await upload(row('Good', 'A'), row('Bad', 'C'), row('Old', 'A', '2026-01-01')).catch(
-    (refusal) => refusal,
-  );
+  const articles = ['', 'Articles', '뜻', 'Example', ...Array(3).fill(['Q', 'the', 'a', '', '', 'a'])];
+  const { body } = await upload(
+    row('Good', 'A'),
+    row('Bad', 'C'),
+    row('Old', 'A', '2026-01-01'),
+    articles,
+  ).catch((refusal) => refusal);
   assert.deepEqual(
     body.problems.map(({ line, code }) => [line, code]),
     [
       [3, 'lesson_answer'],
       [4, 'lesson_past'],
+      [5, 'lesson_unclear'],
     ],
   );
   const list = [row('Extra', 'b'), row('Dated', 'No', '2027-01-20')];

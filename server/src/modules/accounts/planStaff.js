@@ -9,9 +9,13 @@ const CAUSES = {
   partner_access: () => 'a partner contact needs a partner company, and can have no other access',
 };
 
-/** Finds departments or companies by name, ignoring case and spaces, and collects the names that are new. */
+/** Finds departments or companies by name, ignoring case, width, spaces and full stops, and collects the names that are new. */
 function nameFinder(existing) {
-  const keyOf = (name) => name.toLowerCase().replace(/\s/g, '');
+  const keyOf = (name) =>
+    name
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/\s|\.(?!\d)/g, '');
   const exact = new Set(existing.map(({ name }) => name));
   const names = new Map(existing.map(({ name }) => [keyOf(name), name]));
   const created = [];

@@ -26,15 +26,16 @@ export const LESSON_FIELDS = [
   ]),
 ];
 
-/** An answer is the option's letter, or its text. */
+/** An answer is the option's letter, or its text. It is null if it could be either, as the word "a" can. */
 function questionOf(values, n) {
   const letters = LETTERS.filter((letter) => values[n + letter]);
   const options = letters.map((letter) => values[n + letter]);
   const given = values[`answer${n}`];
-  const answer = letters.includes(given.toUpperCase())
-    ? letters.indexOf(given.toUpperCase())
-    : options.indexOf(given);
-  return { q: values[`q${n}`], options, answer };
+  const byLetter = letters.indexOf(given.toUpperCase());
+  const byText = options.indexOf(given);
+  const answer = byLetter >= 0 ? byLetter : byText;
+  const isUnclear = !LETTERS.includes(given) && byText >= 0 && byText !== answer;
+  return { q: values[`q${n}`], options, answer: isUnclear ? null : answer };
 }
 
 export async function readLessonList(path) {
@@ -54,12 +55,20 @@ export async function readLessonList(path) {
 function problemsOf(lessons, today) {
   return lessons.flatMap(({ line, date, sentence, quiz }, index) => {
     const number = quiz.findIndex(({ answer }) => answer < 0) + 1;
+    const unclear = quiz.findIndex(({ answer }) => answer === null) + 1;
     const twin = lessons
       .slice(0, index)
       .find((other) => (date ? other.date === date : other.sentence === sentence));
     return [
       number > 0 &&
         rowProblem(line, 'lesson_answer', { number }, `answer ${number} is not one of its options`),
+      unclear > 0 &&
+        rowProblem(
+          line,
+          'lesson_unclear',
+          { number: unclear },
+          `answer ${unclear} is one option's letter and another's text. Give the right option's letter, as a capital`,
+        ),
       date && date < today && rowProblem(line, 'lesson_past', { date }, `${date} has passed`),
       twin && rowProblem(line, 'lesson_twice', { other: twin.line }, `it repeats line ${twin.line}`),
     ].filter(Boolean);
