@@ -240,3 +240,16 @@ test('work with no signal outlasts a restart, reaches others live, and a refusal
   expect(await historyOf(project.ids[0])).toMatchObject([{ stage: 'fabricated', byUserId: foreman.id }]);
   expect(await historyOf(project.ids[2])).toEqual([]);
 });
+
+test('a line of recent activity opens its members', async ({ company, page }) => {
+  const project = await addProject(company, 5);
+  await project.move(project.ids.slice(0, 2), 'fabricated');
+  await project.move(project.ids.slice(4), 'painted');
+  await signIn(page, company.admin, `${project.path}/overview`);
+  const lines = page.getByRole('listitem');
+  await lines.getByRole('button', { name: /^Fabricated/ }).click();
+  await expect(page.getByRole('heading', { name: /^2 members/ })).toBeVisible();
+  await button(page, 'Back').click();
+  await lines.getByRole('button', { name: /^Painted/ }).click();
+  await expect(page).toHaveURL(new RegExp(`/members/${project.ids[4]}`));
+});

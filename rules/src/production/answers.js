@@ -65,7 +65,11 @@ const lineSchema = z.object({
   details: z.record(words, z.unknown()),
   ...author,
 });
-export const activitySchema = lineSchema.extend({ count, marks: z.array(words) });
+export const activitySchema = lineSchema.extend({
+  count,
+  marks: z.array(words),
+  serials: z.array(count).describe('Its members, unless they are very many'),
+});
 
 export const memberDetailSchema = memberSchema.extend({
   interchangeable: z.boolean(),

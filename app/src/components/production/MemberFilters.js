@@ -71,6 +71,7 @@ export function MemberFilters({ store, filter, onChange }) {
     <>
       <ChipBar>
         {removable('mark', filter.mark)}
+        {removable('serials', t('overview.fromActivity'))}
         {filter.since &&
           removable(
             'reached',

@@ -16,7 +16,8 @@ import { useCompanyToday, useProjectStore } from '../../hooks/production/useProj
 import { useHasScreen } from '../../hooks/useScreens';
 import { refreshTopic } from '../../sync/topics';
 
-function Figures({ view: { project, members }, navigation }) {
+function Figures({ view, navigation }) {
+  const { project, members } = view;
   const { t } = useTranslation();
   const today = useCompanyToday();
   const figures = useMemo(() => figuresOf(members, today), [members, today]);
@@ -54,7 +55,7 @@ function Figures({ view: { project, members }, navigation }) {
         </>
       )}
       <SectionTitle title={t('overview.activity')} />
-      <RecentActivity projectId={projectId} />
+      <RecentActivity view={view} />
     </>
   );
 }

@@ -5,7 +5,11 @@ import { isLate } from '@portal/rules/production/stages.js';
 /** Stands for "has none" in the `phase` and `shipmentId` filters. */
 export const NONE = '\u2205';
 
-function testsOf({ stage, phase, held, late, unshipped, shipmentId, mark, dueBy, reached, since }, today) {
+function testsOf(
+  { stage, phase, held, late, unshipped, shipmentId, mark, dueBy, reached, since, serials },
+  today,
+) {
+  const chosen = serials && new Set(serials);
   return [
     stage && ((member) => member.stage === stage),
     phase && ((member) => (member.phase ?? NONE) === phase),
@@ -15,6 +19,7 @@ function testsOf({ stage, phase, held, late, unshipped, shipmentId, mark, dueBy,
     dueBy && ((member) => member.plannedShipDate !== null && member.plannedShipDate <= dueBy),
     shipmentId && ((member) => (member.shipmentId ?? NONE) === shipmentId),
     mark && ((member) => member.mark === mark),
+    chosen && ((member) => chosen.has(member.serial)),
     reached && since && reachedSince(reached, since),
   ].filter(Boolean);
 }

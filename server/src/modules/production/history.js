@@ -31,6 +31,7 @@ export const historyOfMember = (ctx, { projectId, serial }) =>
       .execute(),
   );
 
+const MOST_LISTED = 200;
 const PIECE_BY_PIECE = ['put_on', 'taken_off', 'scanned', 'unloaded'];
 
 /** Newest first: a project's actions, or with `shipmentId` everything that happened to that load. */
@@ -42,6 +43,7 @@ export function listActivity(ctx, projectId, { shipmentId, ...page }) {
       sql`array(
         select mark from members where project_id = activity.project_id and serial = any (serials[1:20])
         group by mark order by min(order_key) limit 3)`.as('marks'),
+      sql`case when cardinality(serials) <= ${MOST_LISTED} then serials else '{}' end`.as('serials'),
     ])
     // The line for a shipment's status already tells of these.
     .where(sql`(kind <> 'stage' or shipment_id is null)`);
