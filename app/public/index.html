@@ -23,6 +23,27 @@
       #root {
         display: flex;
       }
+      /* The first download takes some seconds on a poor signal. */
+      #root:empty::after {
+        content: '';
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 4px solid color-mix(in srgb, currentColor 15%, transparent);
+        border-top-color: GrayText;
+        border-radius: 50%;
+        opacity: 0;
+        animation: turn 0.8s 1s linear infinite;
+      }
+      @keyframes turn {
+        from,
+        to {
+          opacity: 1;
+        }
+        to {
+          rotate: 1turn;
+        }
+      }
       /* A field's frame shows its focus. */
       input,
       textarea {
