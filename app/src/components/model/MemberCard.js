@@ -3,6 +3,7 @@ import { CirclePause, Clock, CopyPlus, Ellipsis, Truck, X } from 'lucide-react-n
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate, formatDateTime, joinParts } from '../../helpers/format';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { makeStyles } from '../../hooks/useTheme';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
@@ -11,7 +12,6 @@ import { Pill } from '../Pill';
 import { loadName, memberFacts, phaseName, pieceName } from '../production/memberTexts';
 import { moveForward, nextStageOf } from '../production/stageActions';
 import { StagePill } from '../production/StagePill';
-import { useProjectAbilities } from '../production/useMemberActions';
 import { Text } from '../Text';
 
 /** The tapped member: what it is, where it stands, and its next step. */

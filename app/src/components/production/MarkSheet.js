@@ -4,6 +4,7 @@ import { Minus, Plus } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Inline } from '../Inline';
@@ -15,7 +16,6 @@ import { memberFacts } from './memberTexts';
 import { moveCountOfMark, nextStageOf, SHOP_STAGES } from './stageActions';
 import { StageBar, STAGES_FROM_DONE } from './StageBar';
 import { StagePill } from './StagePill';
-import { useProjectAbilities } from './useMemberActions';
 
 function CountPicker({ typed, most, onChange }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { CirclePause } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { formatDateTime, joinParts } from '../../helpers/format';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { Banner } from '../Banner';
 import { Text } from '../Text';
 import { takeOffHold } from './stageActions';
-import { useProjectAbilities } from './useMemberActions';
 
 /** The recorded holds after the member's unsent changes. A person's new hold replaces the one before. */
 function openHolds(member, recorded = []) {

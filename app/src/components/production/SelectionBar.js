@@ -4,6 +4,7 @@ import { Ellipsis, X } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatWeight } from '../../helpers/format';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { useBackButton } from '../../hooks/useBackButton';
 import { Button } from '../Button';
 import { showActions } from '../dialogs';
@@ -12,7 +13,6 @@ import { Inline } from '../Inline';
 import { Text } from '../Text';
 import { someMembers } from './memberTexts';
 import { moveForward, nextStageOf } from './stageActions';
-import { useProjectAbilities } from './useMemberActions';
 
 /** The footer while members are ticked: their next step, and everything else behind the dots. */
 export function SelectionBar({ store, members, actionsFor, onClear }) {

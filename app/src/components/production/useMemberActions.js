@@ -13,8 +13,8 @@ import {
 } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAbilities } from '../../hooks/accounts/useSession';
 import { useMembersWrite } from '../../hooks/production/useMembers';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { useHasScreen } from '../../hooks/useScreens';
 import { showError, showToast } from '../../libs/toast';
 import { askReason } from '../dialogs';
@@ -23,12 +23,6 @@ import { isFreeToPlan, PutOnTruckSheet } from '../shipments/PutOnTruckSheet';
 import { someMembers } from './memberTexts';
 import { PlanSheet } from './PlanSheet';
 import { chooseStage, putOnHold, takeOffHold } from './stageActions';
-
-/** What this person may do in the project. An archived one is only read. */
-export function useProjectAbilities(project) {
-  const abilities = useAbilities();
-  return project && !project.archivedAt ? abilities : {};
-}
 
 /**
  * Everything that can be done to some members, for a selection and for a member's own screen: `actionsFor`

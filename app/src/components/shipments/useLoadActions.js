@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ArrowRight, CircleCheck, CircleMinus, Info, Pencil, Trash2, Undo2 } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { showError, showToast } from '../../libs/toast';
 import {
   cancelLoad,
@@ -16,7 +17,6 @@ import {
 import { askReason, confirm, showActions } from '../dialogs';
 import { loadName, memberFacts, pieceName } from '../production/memberTexts';
 import { chooseStage } from '../production/stageActions';
-import { useProjectAbilities } from '../production/useMemberActions';
 import { DepartureSheet } from './DepartureSheet';
 import { warningText } from './shipmentTexts';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DrawingRow } from '../../components/field/DrawingRow';
-import { useProjectAbilities } from '../../components/production/useMemberActions';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { SearchBox } from '../../components/SearchBox';
 import { useDrawings } from '../../hooks/field/useDrawings';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { useProjectStore } from '../../hooks/production/useProjectStore';
 import { useDebounced } from '../../hooks/useDebounced';
 

@@ -2,10 +2,10 @@ import { Camera } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { PhotoRow } from '../../components/field/PhotoRow';
-import { useProjectAbilities } from '../../components/production/useMemberActions';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { usePhotos } from '../../hooks/field/useRecords';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { useProjectStore } from '../../hooks/production/useProjectStore';
 
 export default function PhotosScreen({ route, navigation }) {

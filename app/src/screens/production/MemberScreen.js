@@ -11,11 +11,12 @@ import { MemberHolds } from '../../components/production/MemberHolds';
 import { pieceName } from '../../components/production/memberTexts';
 import { ScreenTiles, useScreenLinks } from '../../components/production/ScreenTiles';
 import { chooseStage, moveForward, nextStageOf } from '../../components/production/stageActions';
-import { useMemberActions, useProjectAbilities } from '../../components/production/useMemberActions';
+import { useMemberActions } from '../../components/production/useMemberActions';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { formatDay } from '../../helpers/format';
 import { useMember, useMembersWrite } from '../../hooks/production/useMembers';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { useMakeTodo } from '../../hooks/schedule/useMakeTodo';
 import { showError } from '../../libs/toast';
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { useExportActions } from '../../components/imports/useExportActions';
-import { useProjectAbilities } from '../../components/production/useMemberActions';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { LoadCard } from '../../components/shipments/LoadCard';
 import { useAbilities } from '../../hooks/accounts/useSession';
+import { useProjectAbilities } from '../../hooks/production/useProjectAbilities';
 import { useProjects } from '../../hooks/production/useProjects';
 import { onShelf, SHELVES, useAllShipments, useShipments } from '../../hooks/production/useShipments';
 
