@@ -1,3 +1,4 @@
+import { CONTEXT_SERIAL } from '../../format/layout.js';
 import { CELLS_FOR_MESH } from './sortParts.js';
 import { tagOf } from './tag.js';
 
@@ -47,6 +48,8 @@ export function expandMeshes(scene, list, cell, full) {
   }
   function edgesOf(part, form) {
     const { width, thickness, longAxis } = shapes[parts.shape[part]];
+    // Bolts and walls have most of a model's edges, and shading is enough for them.
+    if (scene.serials[parts.member[part]] === CONTEXT_SERIAL) return NONE;
     if (width >= cell * CELLS_FOR_EDGES) return form.edges();
     if (width < cell * CELLS_FOR_MESH || !scene.isMain(part)) return NONE;
     // Seen edge-on a plate shows by its edges alone, and so does a thin-walled section seen end-on.
