@@ -21,7 +21,7 @@ export function Avatar({ name = '', size = 40 }) {
       <Text
         variant="strong"
         color={text}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ fontSize: size * 0.35, lineHeight: size * 0.5 }}
       >
         {lettersOf(name)}

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../hooks/useTheme';
+import { enlarged } from '../libs/textScale';
 
 /** The frame of every text box and picker, so that they all look alike. */
 export const useInputStyles = makeStyles(({ colors, radius, size, space, type }) => ({
@@ -54,7 +55,7 @@ function useHeldText({ value, onChangeText }) {
 /** A bare text box, with an optional `icon` before the text and anything as `end` after it. */
 export function Input({ icon: Icon, end, pill, invalid, onFocus, onBlur, style, inputStyle, ...props }) {
   const styles = useInputStyles();
-  const { colors, dark } = useTheme();
+  const { colors, dark, largestText } = useTheme();
   const [focused, setFocused] = useState(false);
   const heldText = useHeldText(props);
   const track = (isFocused, handler) => (event) => {
@@ -69,13 +70,13 @@ export function Input({ icon: Icon, end, pill, invalid, onFocus, onBlur, style, 
       <TextInput
         placeholderTextColor={colors.muted}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={largestText}
         aria-invalid={Boolean(invalid)}
         {...props}
         {...heldText}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
-        style={[styles.text, props.multiline && styles.lines, inputStyle]}
+        style={enlarged([styles.text, props.multiline && styles.lines, inputStyle], largestText)}
       />
       {end}
     </View>

@@ -1,17 +1,19 @@
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
+import { enlarged } from '../libs/textScale';
 
 /** `variant` is a key of the theme's type; `color` a key of its colours or tones. */
 export function Text({ variant = 'body', color, align, heading = false, style, ...props }) {
-  const { type, colors, tones } = useTheme();
+  const { type, colors, tones, largestText } = useTheme();
   const name = color ?? (variant === 'caption' ? 'muted' : 'text');
+  const { maxFontSizeMultiplier = largestText } = props;
   const look = { color: colors[name] ?? tones[name]?.text ?? name, textAlign: align };
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...(heading && { role: 'heading', 'aria-level': heading === true ? 2 : heading })}
       {...props}
-      style={[type[variant], look, style]}
+      style={enlarged([type[variant], look, style], maxFontSizeMultiplier)}
     />
   );
 }

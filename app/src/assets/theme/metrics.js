@@ -7,6 +7,10 @@ export const metrics = {
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { sm: 8, md: 12, lg: 16, xl: 28, pill: 999 },
   size: { target: 44, control: 48, readable: 760, narrow: 440, wideWindow: 900 },
+  // Text grows with the system's setting up to this many times its size.
+  largestText: 2,
+  // True in the themes for large text, where parts that stand side by side are stacked.
+  largeText: false,
   type: {
     display: face(30, 36, '700'),
     figure: face(22, 28, '700'),

@@ -8,6 +8,7 @@ import { joinParts } from '../../helpers/format';
 import { dueText, everyText } from '../../helpers/schedule/wording';
 import { addTodo } from '../../hooks/schedule/useTodos';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { enlarged } from '../../libs/textScale';
 import { openLink } from '../../libs/links';
 import { showError, showToast } from '../../libs/toast';
 import { Chip } from '../Chip';
@@ -29,7 +30,7 @@ function draftOf({ line, chosen, isLiteral }, date) {
 export function QuickAdd({ date = null, today }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, dark } = useTheme();
+  const { colors, dark, largestText } = useTheme();
   const input = useRef(null);
   const [entry, setEntry] = useState(EMPTY);
   const { todo, wasRead } = draftOf(entry, date);
@@ -65,14 +66,14 @@ export function QuickAdd({ date = null, today }) {
           placeholderTextColor={colors.muted}
           keyboardAppearance={dark ? 'dark' : 'light'}
           maxLength={LONGEST_TODO.title}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={largestText}
           value={entry.line}
           onChangeText={(line) => setEntry(line ? { ...entry, line } : EMPTY)}
           enterKeyHint="done"
           submitBehavior="submit"
           blurOnSubmit={false}
           onSubmitEditing={add}
-          style={styles.input}
+          style={enlarged(styles.input, largestText)}
         />
         {Boolean(todo.title) && <IconButton active icon={ArrowUp} label={t('common.add')} onPress={add} />}
       </View>

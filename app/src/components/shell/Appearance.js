@@ -10,6 +10,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import { ThemeContext } from '../../hooks/useTheme';
 import { matchChrome } from '../../libs/pageChrome';
 import { preferences } from '../../libs/preferences';
+import { useTextScale } from '../../libs/textScale';
 
 // Not Paper's MD3 themes: its Babel plugin does not know them, and would bundle all of Paper.
 const paperThemeOf = ({ colors, fontFamily, dark }) => ({
@@ -29,14 +30,14 @@ const paperThemeOf = ({ colors, fontFamily, dark }) => ({
   },
 });
 
-const LOOKS = {
-  light: { theme: lightTheme, paper: paperThemeOf(lightTheme) },
-  dark: { theme: darkTheme, paper: paperThemeOf(darkTheme) },
-};
+const lookOf = (theme) => ({ usual: theme, large: { ...theme, largeText: true }, paper: paperThemeOf(theme) });
+const LOOKS = { light: lookOf(lightTheme), dark: lookOf(darkTheme) };
+const LARGE_TEXT_FROM = 1.25;
 
 function Applied({ appearance, language: chosenLanguage, children }) {
   const systemScheme = useColorScheme();
-  const { theme, paper } = LOOKS[appearance] ?? LOOKS[systemScheme] ?? LOOKS.light;
+  const { usual, large, paper } = LOOKS[appearance] ?? LOOKS[systemScheme] ?? LOOKS.light;
+  const theme = useTextScale() >= LARGE_TEXT_FROM ? large : usual;
   const language = languageFor(chosenLanguage, useLocales());
 
   useLayoutEffect(() => {
