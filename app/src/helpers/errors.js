@@ -9,14 +9,18 @@ export function checkText(message) {
   return lookUp('errors', message) ? i18next.t(`errors.${message}`) : (lookUp('checks', message) ?? message);
 }
 
-/** What to tell a person about a failure: `errors.<code>` filled with its details, or else its own message. */
+/**
+ * What to tell a person about a failure: `errors.<code>` filled with its details, or else its own message.
+ * A `variant` among the details picks `errors.<code>_<variant>`, where the language has it.
+ */
 export function errorText(error) {
   const details = error?.details ?? error;
   const replace = { ...details, ...details?.params };
-  const { count } = replace;
+  const { count, variant: context } = replace;
   const key = `errors.${error?.code}`;
   if (error?.issues?.length && error.code === 'invalid') return checkText(error.issues[0].message);
-  if (error?.code && i18next.exists(key, { count })) return i18next.t(key, { replace, count });
+  if (error?.code && i18next.exists(key, { count, context }))
+    return i18next.t(key, { replace, count, context });
   if (error?.status >= 500 || !error?.message) return i18next.t('errors.unexpected');
   return checkText(error.message);
 }

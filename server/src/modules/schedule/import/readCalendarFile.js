@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
 import { invalid, tooLarge } from '#platform/refusals.js';
+import { RuleFault } from '#rules/schedule/repeatRule.js';
 import { fileZones, zoneNamed } from './fileZones.js';
 import { isCancelled, readSeries, textOf } from './readSeries.js';
 
@@ -12,29 +13,36 @@ const MOST_SERIES = 2000;
 ICAL.design.strict = false;
 ICAL.design.icalendar.value.recur.fromICAL = (rule) => rule;
 
-const broken = (cause) => invalid('broken_calendar', `Nothing was imported. ${cause}`, { cause });
+// The app words each `variant` in its own language.
+const broken = (variant, cause, details) =>
+  invalid('broken_calendar', `Nothing was imported. ${cause}`, { variant, ...details });
 
 function decode(bytes) {
   if (bytes.subarray(0, 2).toString() === 'PK')
-    throw broken('This is a zip file. Unpack it and choose the .ics.');
+    throw broken('zip', 'This is a zip file. Unpack it and choose the .ics.');
   // A long line may be folded in the middle of a character, so it is joined before it is decoded.
   const unfolded = Buffer.from(bytes.toString('latin1').replace(/(\r*\n|\r)[ \t]/g, ''), 'latin1');
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(unfolded).trim();
   } catch {
-    throw broken('The file is not UTF-8 text, as a calendar must be. Export it again, or save it as UTF-8.');
+    throw broken(
+      'encoding',
+      'The file is not UTF-8 text, as a calendar must be. Export it again, or save it as UTF-8.',
+    );
   }
 }
 
 function parseCalendars(text) {
   if (!/^BEGIN:VCALENDAR/i.test(text))
-    throw broken('This is not an iCalendar file: it lacks BEGIN:VCALENDAR.');
-  if (!/END:VCALENDAR$/i.test(text)) throw broken('The file is cut off: it does not end with END:VCALENDAR.');
+    throw broken('other_file', 'This is not an iCalendar file: it lacks BEGIN:VCALENDAR.');
+  if (!/END:VCALENDAR$/i.test(text))
+    throw broken('cut_off', 'The file is cut off: it does not end with END:VCALENDAR.');
   try {
     const parsed = ICAL.parse(text.replace(/[ \t]*[\r\n]+/g, '\r\n'));
     return (Array.isArray(parsed[0]) ? parsed : [parsed]).map((jCal) => new ICAL.Component(jCal));
   } catch (error) {
-    throw broken(`The file has a fault: ${error.message.slice(0, 200)}`);
+    const fault = error.message.slice(0, 200);
+    throw broken('syntax', `The file has a fault: ${fault}`, { fault });
   }
 }
 
@@ -96,9 +104,12 @@ function readEvents(calendar, { timeZone, dayOff }, found) {
     try {
       found.events.set(importUid, { ...readSeries(master, overrides, file), importUid });
     } catch (error) {
-      throw broken(
-        `The event "${textOf(master, 'summary', 80) || importUid}": ${error.message.slice(0, 200)}`,
-      );
+      const event = textOf(master, 'summary', 80) || importUid;
+      const fault = error.message.slice(0, 200);
+      throw broken(error instanceof RuleFault ? 'rule' : 'event', `The event "${event}": ${fault}`, {
+        event,
+        fault,
+      });
     }
   }
 }
@@ -107,7 +118,7 @@ function readEvents(calendar, { timeZone, dayOff }, found) {
 export async function readCalendarFile({ path, ...options }) {
   const calendars = parseCalendars(decode(await readFile(path)));
   const components = calendars.flatMap((calendar) => calendar.getAllSubcomponents('vevent'));
-  if (components.length === 0) throw broken('The file has no events.');
+  if (components.length === 0) throw broken('empty', 'The file has no events.');
   checkSize(components);
   const found = { events: new Map(), withdrawnUids: [], privateCount: 0 };
   for (const calendar of calendars) readEvents(calendar, options, found);
