@@ -35,10 +35,15 @@ export const reassignStep = (ctx, id, { step, approverId }) =>
     await saveStanding(ctx, id, { status: 'pending', steps });
     if (steps[step - 1].state === 'pending')
       await alertAbout(ctx, approval, approverId, 'waiting', stalled.requesterName);
+    const successor = await ctx.db
+      .selectFrom('users')
+      .select('name')
+      .where('id', '=', approverId)
+      .executeTakeFirstOrThrow();
     await audit(ctx, 'step_reassigned', stalled.requesterName, {
       step,
       from: stalled.approverName,
-      to: approverId,
+      to: successor.name,
     });
     refreshLine(ctx, { ...approval, steps });
     return { id, step, approverId };
