@@ -9,8 +9,16 @@ const ICONS = { danger: CircleAlert, warning: TriangleAlert, success: CircleChec
 /** A tinted message in the page, with an optional `action: {label, onPress}`. */
 export function Banner({ tone = 'info', icon, title, message, action, children, style }) {
   const styles = useStyles();
-  const { text, tint } = useTheme().tones[tone];
+  const { tones, largeText } = useTheme();
+  const { text, tint } = tones[tone];
   const Icon = icon ?? ICONS[tone] ?? Info;
+  const link = action && (
+    <Touchable onPress={() => action.onPress()} style={styles.action}>
+      <Text variant="label" color={text} style={styles.actionLabel}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -29,28 +37,22 @@ export function Banner({ tone = 'info', icon, title, message, action, children, 
           </Text>
         )}
         {children}
+        {largeText && link}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" color={text} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!largeText && link}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ space, radius, size }) => ({
+const useStyles = makeStyles(({ largeText, space, radius, size }) => ({
   banner: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: space.md, borderRadius: radius.md },
   texts: { flex: 1, gap: 2 },
   message: { fontWeight: '400' },
   action: {
     minHeight: size.target,
     minWidth: size.target,
-    maxWidth: '40%',
-    marginVertical: -10,
     justifyContent: 'center',
+    ...(largeText ? { alignSelf: 'flex-start' } : { maxWidth: '40%', marginVertical: -10 }),
   },
   actionLabel: { fontWeight: '700', textDecorationLine: 'underline', textAlign: 'right' },
 }));

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -10,6 +11,9 @@ const looksOf = ({ colors, tones }) => ({
   danger: [tones.danger.tint, tones.danger.text],
   link: [colors.transparent, colors.accent],
 });
+
+/** True in the footer of a wide window, where a button keeps to its own width at the right. */
+export const WideFooter = createContext(false);
 
 /** A pill button. `variant`: primary, secondary, neutral, danger or link. `grow` shares a row's width. */
 export function Button({
@@ -24,16 +28,28 @@ export function Button({
   ...props
 }) {
   const styles = useStyles();
-  const [backgroundColor, color] = looksOf(useTheme())[variant];
+  const theme = useTheme();
+  const [backgroundColor, color] = looksOf(theme)[variant];
   return (
     <Touchable
       label={title}
       aria-busy={Boolean(loading)}
       {...props}
       onPress={() => !loading && onPress?.()}
-      style={[styles.button, compact && styles.compact, grow && styles.grow, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        grow && styles.grow,
+        use(WideFooter) && !grow && styles.inWideFooter,
+        { backgroundColor },
+        style,
+      ]}
     >
-      {loading ? <Spinner color={color} aria-hidden /> : Icon && <Icon size={18} color={color} />}
+      {loading ? (
+        <Spinner color={color} aria-hidden />
+      ) : (
+        Icon && !theme.largeText && <Icon size={18} color={color} />
+      )}
       <Text variant={compact ? 'label' : 'strong'} color={color} align="center" style={styles.title}>
         {title}
       </Text>
@@ -54,5 +70,6 @@ const useStyles = makeStyles(({ space, radius, size }) => ({
   },
   compact: { minHeight: size.target, paddingHorizontal: space.lg },
   grow: { flexGrow: 1, flexShrink: 1 },
+  inWideFooter: { alignSelf: 'flex-end', minWidth: 220 },
   title: { flexShrink: 1 },
 }));

@@ -36,7 +36,7 @@ export function Chip({
 }
 
 const useStyles = makeStyles(({ colors, space, radius, size, shadows }) => ({
-  target: { minHeight: size.target, maxWidth: 320, justifyContent: 'center' },
+  target: { minHeight: size.target, maxWidth: 320, paddingVertical: space.xs, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     minWidth: size.target,
@@ -45,6 +45,7 @@ const useStyles = makeStyles(({ colors, space, radius, size, shadows }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -65,8 +65,16 @@ export function Header({ title, subtitle, actions = [], start, onBack }) {
 
 const useStyles = makeStyles(({ colors, space, size }) => ({
   header: { backgroundColor: colors.card },
-  bar: { minHeight: 58, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  bar: {
+    width: '100%',
+    maxWidth: size.readable,
+    alignSelf: 'center',
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+  },
   start: { minWidth: size.target, flexShrink: 1000 },
-  titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+  titles: { flexGrow: 1, flexShrink: 1, padding: space.xs },
   end: { flexDirection: 'row', justifyContent: 'flex-end' },
 }));

@@ -1,6 +1,10 @@
+import { Platform } from 'react-native';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 import { CountBadge } from './CountBadge';
 import { Touchable } from './Touchable';
+
+// A mouse that rests on the icon gets its name. react-native-web passes no `title` on.
+const tooltip = (title) => Platform.OS === 'web' && { ref: (node) => node?.setAttribute('title', title) };
 
 /** An icon with a spoken `label`. `floating` makes it a round button over a picture; `active` tints it. */
 export function IconButton({
@@ -18,6 +22,7 @@ export function IconButton({
   const { colors } = useTheme();
   return (
     <Touchable
+      {...tooltip(props.label)}
       {...props}
       onPress={() => onPress?.()}
       style={[styles.button, floating && styles.floating, active && styles.active, style]}

@@ -13,15 +13,16 @@ export const useInputStyles = makeStyles(({ colors, radius, size, space, type })
     paddingHorizontal: 14,
     borderRadius: radius.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    // A card's hairline would not show an empty box in sunlight.
+    borderColor: colors.fieldEdge,
     backgroundColor: colors.card,
   },
   pill: {
     borderRadius: radius.xl,
     paddingHorizontal: 18,
     backgroundColor: colors.field,
-    borderColor: colors.field,
   },
+  quiet: { borderColor: colors.border },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger },
   text: { ...type.input, flex: 1, minWidth: 0, minHeight: size.control - 2, padding: 0, color: colors.text },
@@ -52,8 +53,19 @@ function useHeldText({ value, onChangeText }) {
   };
 }
 
-/** A bare text box, with an optional `icon` before the text and anything as `end` after it. */
-export function Input({ icon: Icon, end, pill, invalid, onFocus, onBlur, style, inputStyle, ...props }) {
+/** A bare text box, with an optional `icon` before the text and anything as `end` after it. `quiet` suits one that its icon already marks. */
+export function Input({
+  icon: Icon,
+  end,
+  pill,
+  quiet,
+  invalid,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...props
+}) {
   const styles = useInputStyles();
   const { colors, dark, largestText } = useTheme();
   const [focused, setFocused] = useState(false);
@@ -64,7 +76,14 @@ export function Input({ icon: Icon, end, pill, invalid, onFocus, onBlur, style, 
   };
   return (
     <View
-      style={[styles.frame, pill && styles.pill, invalid && styles.invalid, focused && styles.focused, style]}
+      style={[
+        styles.frame,
+        pill && styles.pill,
+        quiet && styles.quiet,
+        invalid && styles.invalid,
+        focused && styles.focused,
+        style,
+      ]}
     >
       {Icon && <Icon size={19} color={colors.muted} />}
       <TextInput
@@ -76,7 +95,10 @@ export function Input({ icon: Icon, end, pill, invalid, onFocus, onBlur, style, 
         {...heldText}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
-        style={enlarged([styles.text, props.multiline && styles.lines, inputStyle], largestText)}
+        style={enlarged(
+          [styles.text, props.multiline && styles.lines, inputStyle],
+          props.maxFontSizeMultiplier ?? largestText,
+        )}
       />
       {end}
     </View>

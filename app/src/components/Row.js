@@ -5,10 +5,12 @@ import { CountBadge } from './CountBadge';
 import { IconTint } from './IconTint';
 import { Text } from './Text';
 import { TickMark } from './TickBox';
+import { TitleLine } from './TitleLine';
 import { Touchable } from './Touchable';
 
 /**
- * A line of a list or menu: `icon` or `start`, `title`, `subtitle`, then `value`, `badge` or `end`.
+ * A line of a list or menu: `icon` or `start`, `title`, `subtitle`, then `value`, `status`, `badge` or `end`.
+ * With `longSubtitle`, or large text, the value and status move up beside the title and leave it the whole width.
  * `checked` makes the whole row a tick box. Controls of their own go in `before` and `after`,
  * which stand outside the pressable part.
  */
@@ -18,7 +20,9 @@ export function Row({
   start,
   title,
   subtitle,
+  longSubtitle,
   value,
+  status,
   badge,
   end,
   before,
@@ -26,15 +30,31 @@ export function Row({
   checked,
   danger,
   onPress,
-  chevron = Boolean(onPress) && checked === undefined && !end && !after,
+  chevron = Boolean(onPress) && checked === undefined && !end && !status && !after,
   children,
   style,
   ...props
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const Frame = onPress ? Touchable : View;
   const tick = checked !== undefined && { role: 'checkbox', 'aria-checked': checked };
+  const name = (
+    <Text variant="strong" color={danger ? 'danger' : 'text'} style={styles.title}>
+      {title}
+    </Text>
+  );
+  const marks = (value != null || status) && (
+    <>
+      {value != null && (
+        <Text color="muted" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {status}
+    </>
+  );
+  const marksInTitle = marks && (largeText || longSubtitle);
   const row = (
     <Frame
       {...tick}
@@ -45,17 +65,11 @@ export function Row({
       {tick && <TickMark checked={checked} />}
       {icon ? <IconTint icon={icon} tone={danger ? 'danger' : tone} /> : start}
       <View style={styles.texts}>
-        <Text variant="strong" color={danger ? 'danger' : 'text'} style={styles.title}>
-          {title}
-        </Text>
+        {marksInTitle ? <TitleLine status={marks}>{name}</TitleLine> : name}
         {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
         {children}
       </View>
-      {value != null && (
-        <Text color="muted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!marksInTitle && marks}
       <CountBadge count={badge} />
       {end}
       {chevron && <ChevronRight size={18} color={colors.outline} />}
@@ -71,7 +85,7 @@ export function Row({
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ largeText, space }) => ({
   row: {
     minHeight: 54,
     flexDirection: 'row',
@@ -82,7 +96,7 @@ const useStyles = makeStyles(({ space }) => ({
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   title: { fontWeight: '600' },
-  value: { flexShrink: 1, maxWidth: '60%' },
+  value: largeText ? { flexShrink: 1 } : { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
   withControls: { flexDirection: 'row', alignItems: 'center' },
   withBefore: { paddingLeft: space.xs },
   withAfter: { paddingRight: space.xs },

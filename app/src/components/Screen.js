@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { makeStyles } from '../hooks/useTheme';
 import { useWideWindow } from '../hooks/useWideWindow';
+import { WideFooter } from './Button';
 import { Header, useIsTab } from './Header';
 import { OfflineStrip } from './OfflineStrip';
 
@@ -71,7 +72,9 @@ export function Screen({
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          <View style={[page.column, styles.actions]}>{footer}</View>
+          <View style={[page.column, styles.actions]}>
+            <WideFooter value={wide}>{footer}</WideFooter>
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>

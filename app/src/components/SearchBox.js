@@ -28,6 +28,8 @@ export function SearchBox({ value, onChangeText, placeholder, ...props }) {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={100}
+      maxFontSizeMultiplier={1.4}
+      quiet
       end={value ? clear : null}
       {...props}
     />

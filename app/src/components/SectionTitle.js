@@ -1,4 +1,4 @@
-import { makeStyles } from '../hooks/useTheme';
+import { makeStyles, useTheme } from '../hooks/useTheme';
 import { Inline } from './Inline';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 export function SectionTitle({ title, link, style }) {
   const styles = useStyles();
   return (
-    <Inline spread style={[styles.row, style]}>
+    <Inline spread wrap={useTheme().largeText} style={[styles.row, style]}>
       <Text variant="strong" heading style={styles.title}>
         {title}
       </Text>
@@ -22,8 +22,14 @@ export function SectionTitle({ title, link, style }) {
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
-  row: { minHeight: size.target, marginTop: -space.xs, marginBottom: -10, zIndex: 1 },
+const useStyles = makeStyles(({ largeText, size, space }) => ({
+  row: {
+    minHeight: size.target,
+    rowGap: 0,
+    marginTop: largeText ? 0 : -space.xs,
+    marginBottom: largeText ? -space.xs : -10,
+    zIndex: 1,
+  },
   title: { flexShrink: 1 },
   link: { minHeight: size.target, minWidth: size.target, alignItems: 'flex-end', justifyContent: 'center' },
 }));

@@ -22,15 +22,20 @@ export function Segments({ options, value, onChange, label, style }) {
       {index >= 0 && width > 0 && (
         <Animated.View style={[styles.pill, { width: slotWidth - 8, transform }]} />
       )}
-      {options.map((option) => (
+      {options.map((option, at) => (
         <Touchable
           key={String(option.value)}
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.segment}
+          style={[styles.segment, index < 0 && at > 0 && styles.parted]}
         >
-          <Text variant="label" align="center" color={option.value === value ? 'accent' : 'neutral'}>
+          <Text
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            color={option.value === value ? 'accent' : 'neutral'}
+          >
             {option.label}
           </Text>
         </Touchable>
@@ -51,4 +56,6 @@ const useStyles = makeStyles(({ colors, radius, size, shadows, space }) => ({
     boxShadow: shadows.card,
   },
   segment: { flex: 1, minHeight: size.target, justifyContent: 'center', padding: space.xs },
+  // With nothing chosen there is no pill to show that these are separate choices.
+  parted: { borderLeftWidth: 2, borderLeftColor: colors.card },
 }));

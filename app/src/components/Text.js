@@ -3,17 +3,25 @@ import { useTheme } from '../hooks/useTheme';
 import { enlarged } from '../libs/textScale';
 
 /** `variant` is a key of the theme's type; `color` a key of its colours or tones. */
-export function Text({ variant = 'body', color, align, heading = false, style, ...props }) {
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  heading = false,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}) {
   const { type, colors, tones, largestText } = useTheme();
   const name = color ?? (variant === 'caption' ? 'muted' : 'text');
-  const { maxFontSizeMultiplier = largestText } = props;
+  const limit = maxFontSizeMultiplier ?? largestText;
   const look = { color: colors[name] ?? tones[name]?.text ?? name, textAlign: align };
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={limit}
       {...(heading && { role: 'heading', 'aria-level': heading === true ? 2 : heading })}
       {...props}
-      style={enlarged([type[variant], look, style], maxFontSizeMultiplier)}
+      style={enlarged([type[variant], look, style], limit)}
     />
   );
 }

@@ -16,6 +16,7 @@ export const darkTheme = {
     field: '#252B37',
     track: '#252B37',
     border: '#2E3542',
+    fieldEdge: '#667082',
     outline: '#8891A0',
     text: '#F3F4F6',
     muted: '#A7AFBC',

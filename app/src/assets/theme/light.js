@@ -18,6 +18,7 @@ export const lightTheme = {
     field: '#F3F4F6',
     track: '#E8EAEF',
     border: '#E5E7EB',
+    fieldEdge: '#8B94A3',
     outline: '#7C8594',
     text: '#111827',
     muted: '#5B6472',

@@ -42,7 +42,7 @@ function WorkWeekField({ form }) {
       hint={t('accounts.company.workWeekHint')}
       error={error}
     >
-      <Inline wrap gap="xs" style={{ rowGap: 0 }}>
+      <Inline wrap style={{ rowGap: 0, columnGap: 3 }}>
         {FROM_MONDAY.map((day) => (
           <Chip
             key={day}

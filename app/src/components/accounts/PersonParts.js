@@ -9,6 +9,7 @@ import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { SectionTitle } from '../SectionTitle';
 import { Text } from '../Text';
+import { TitleLine } from '../TitleLine';
 
 const TONES = {
   pending: 'warning',
@@ -38,7 +39,7 @@ export function PersonRow({ person, ...row }) {
       start={<Avatar name={person.name} />}
       title={person.name}
       subtitle={joinParts(person.loginId, affiliationOf(person), accessSummary(person))}
-      end={<StatePill of={person} />}
+      status={<StatePill of={person} />}
       {...row}
     />
   );
@@ -50,10 +51,11 @@ export function PersonCard({ person, children }) {
       <Inline gap="md">
         <Avatar name={person.name} size={52} />
         <View style={{ flex: 1 }}>
-          <Text variant="heading">{person.name}</Text>
+          <TitleLine status={<StatePill of={person} />}>
+            <Text variant="heading">{person.name}</Text>
+          </TitleLine>
           <Text variant="caption">{joinParts(person.loginId, affiliationOf(person))}</Text>
         </View>
-        <StatePill of={person} />
       </Inline>
       {children}
     </Card>

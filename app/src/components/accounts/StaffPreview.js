@@ -1,8 +1,7 @@
 import { STAFF_FIELDS } from '@portal/rules/accounts/staffList.js';
 import { useTranslation } from 'react-i18next';
 import { formatNumber, joinParts } from '../../helpers/format';
-import { FigureCard } from '../FigureCard';
-import { Inline } from '../Inline';
+import { FigureCard, FigureRow } from '../FigureCard';
 import { Pill } from '../Pill';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
@@ -21,7 +20,7 @@ function ListedPerson({ person: { loginId, name, formerName, department, partner
     <Row
       title={name}
       subtitle={joinParts(loginId, partnerCompany, department, note)}
-      end={
+      status={
         isNew ? (
           <Pill tone="success" label={t('accounts.staff.added')} />
         ) : (
@@ -40,11 +39,11 @@ export function StaffPreview({ preview, choices, onChoose, children }) {
   const fields = STAFF_FIELDS.map(({ key }) => ({ key, label: t(`accounts.staff.fields.${key}`) }));
   return (
     <>
-      <Inline align="stretch">
+      <FigureRow>
         {['added', 'changed', 'unchanged'].map((name) => (
           <FigureCard key={name} value={formatNumber(summary[name])} label={t(`accounts.staff.${name}`)} />
         ))}
-      </Inline>
+      </FigureRow>
       <RowProblems problems={preview.problems} problemCount={preview.problemCount} />
       <Remarks remarks={preview.warnings} />
       <ColumnPreview layout={preview.layout} fields={fields} choices={choices} onChange={onChoose} />

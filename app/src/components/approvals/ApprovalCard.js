@@ -6,6 +6,7 @@ import { IconTint } from '../IconTint';
 import { Inline } from '../Inline';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
+import { TitleLine } from '../TitleLine';
 import { STATE_TONES, TYPE_LOOKS } from './looks';
 
 export const leaveDates = ({ startDate, endDate }) =>
@@ -31,14 +32,17 @@ export function ApprovalCard({ approval, onPress }) {
     <Card onPress={onPress} style={styles.card}>
       <Inline gap="md">
         <IconTint {...TYPE_LOOKS[type]} />
-        <Text variant="strong" style={styles.title}>
-          {title}
-        </Text>
-        <Pill label={t(`approvals.state.${status}`)} tone={STATE_TONES[status]} />
+        <TitleLine
+          style={styles.title}
+          status={<Pill label={t(`approvals.state.${status}`)} tone={STATE_TONES[status]} />}
+        >
+          <Text variant="strong">{title}</Text>
+        </TitleLine>
       </Inline>
       {onPress && <Text numberOfLines={2}>{gistOf(approval, t)}</Text>}
       <Text variant="caption" color="muted">
-        {joinParts(t(`approvals.type.${type}`), requesterName, formatAgo(createdAt), onPress && waiting)}
+        {joinParts(t(`approvals.type.${type}`), requesterName, formatAgo(createdAt))}
+        {onPress && waiting && `\n${waiting}`}
       </Text>
     </Card>
   );

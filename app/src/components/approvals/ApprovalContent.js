@@ -54,7 +54,7 @@ export function LineSteps({ approval: { steps, status } }) {
           start={<Avatar name={approverName} />}
           title={approverName}
           subtitle={joinParts(t('approvals.step', { step: index + 1 }), at && formatDateTime(at))}
-          end={<Pill label={t(`approvals.state.${stateName(state)}`)} tone={STATE_TONES[state]} />}
+          status={<Pill label={t(`approvals.state.${stateName(state)}`)} tone={STATE_TONES[state]} />}
         >
           {comment ? <Text selectable>{comment}</Text> : null}
         </Row>

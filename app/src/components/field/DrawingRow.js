@@ -14,7 +14,7 @@ export function DrawingRow({ drawing: { id, drawingNo, revision, issuedOn, isLat
       tone={isLatest ? 'accent' : 'neutral'}
       title={drawingNo}
       subtitle={joinParts(t('field.rev', { revision }), formatDate(issuedOn))}
-      end={isLatest ? <Pill tone="success" label={t('field.latest')} /> : undefined}
+      status={isLatest ? <Pill tone="success" label={t('field.latest')} /> : undefined}
       chevron
       onPress={() => navigate('Drawing', { drawingId: id })}
     />

@@ -52,7 +52,9 @@ export function PdfView({ file, label, onError }) {
     if (!canvas) return view.replaceChildren();
     const across = (view.scrollLeft + view.clientWidth / 2) / view.scrollWidth;
     const down = (view.scrollTop + view.clientHeight / 2) / view.scrollHeight;
-    Object.assign(canvas.style, { width: `${zoom * 100}%`, flex: 'none', margin: 'auto' });
+    // Unzoomed, the whole sheet shows, also in a window that is wider than it.
+    const fit = Math.min(1, (view.offsetHeight / view.offsetWidth) * (canvas.width / canvas.height));
+    Object.assign(canvas.style, { width: `${zoom * fit * 100}%`, flex: 'none', margin: 'auto' });
     view.replaceChildren(canvas);
     view.scrollTo(
       across * view.scrollWidth - view.clientWidth / 2,

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { enlarged } from '../../libs/textScale';
 import { useInputStyles } from '../Input';
 
 export function MomentInput({ ref, mode = 'date', label, value, onChange, min, max, invalid, disabled }) {
   const styles = useInputStyles();
-  const { colors, type } = useTheme();
+  const { colors, type, largestText } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.frame, invalid && styles.invalid, focused && styles.focused]}>
@@ -23,14 +24,14 @@ export function MomentInput({ ref, mode = 'date', label, value, onChange, min, m
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={{
-          ...type.input,
+          ...StyleSheet.flatten(enlarged(type.input, largestText)),
           width: '100%',
           minWidth: 0,
           height: 46,
           padding: 0,
           border: 0,
           background: 'none',
-          color: colors.text,
+          color: value ? colors.text : colors.muted,
         }}
       />
     </View>

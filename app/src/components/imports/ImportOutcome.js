@@ -31,7 +31,8 @@ function ChangeLine({ line: { mark, count, weightKg, profile, made, differences 
     <Row
       title={count > 1 ? `${mark} × ${formatNumber(count)}` : mark}
       subtitle={changes.length > 0 ? joinParts(...changes) : joinParts(profile, formatWeight(weightKg))}
-      end={made > 0 ? <Pill tone="danger" label={atStake} /> : undefined}
+      longSubtitle
+      status={made > 0 ? <Pill tone="danger" label={atStake} /> : undefined}
     />
   );
 }

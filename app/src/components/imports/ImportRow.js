@@ -23,7 +23,8 @@ export function ImportRow({ item, onPress }) {
       icon={IMPORT_ICONS[item.kind]}
       title={item.fileName}
       subtitle={joinParts(formatDateTime(item.createdAt), item.createdByName, ...counts)}
-      end={<ImportStatus status={item.status} />}
+      longSubtitle
+      status={<ImportStatus status={item.status} />}
       onPress={onPress}
     />
   );

@@ -1,12 +1,11 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { deviceToday } from '../../helpers/schedule/deviceDays';
+import { DateAndTime } from '../form/DateAndTime';
 import { DateField } from '../form/DateField';
 import { TimeField } from '../form/TimeField';
 import { ToggleField } from '../form/ToggleField';
-import { Inline } from '../Inline';
 
 /** Confirmation, the pin, and when it goes out or, once `published`, whether it goes out again. */
 export function NoticeOptions({ form, published }) {
@@ -41,22 +40,11 @@ export function NoticeOptions({ form, published }) {
       )}
       {toggle(published ? 'announceAgain' : 'later')}
       {later && !published && (
-        <Inline align="flex-start" wrap>
-          <DateField
-            form={form}
-            name="publishDate"
-            min={today}
-            label={t('notices.write.date')}
-            style={styles.date}
-          />
-          <TimeField form={form} name="publishTime" label={t('notices.write.time')} style={styles.time} />
-        </Inline>
+        <DateAndTime
+          date={<DateField form={form} name="publishDate" min={today} label={t('notices.write.date')} />}
+          time={<TimeField form={form} name="publishTime" label={t('notices.write.time')} />}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 3, flexBasis: 170 },
-  time: { flexGrow: 2, flexBasis: 140 },
-});

@@ -117,7 +117,11 @@ export function MemberBrowser({ store, list, intro, whenNoMembers, ...screen }) 
         items={list.rows}
         renderItem={renderItem}
         header={header}
-        empty={hasMembers ? noMatches : (whenNoMembers ?? { title: t('members.noneYet') })}
+        empty={
+          hasMembers
+            ? noMatches
+            : (whenNoMembers ?? { title: t('members.noneYet'), message: t('members.noneYetWait') })
+        }
         onEndReached={list.showMore}
       />
       {store.data && sheets}

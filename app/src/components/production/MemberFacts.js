@@ -3,16 +3,17 @@ import { isLate } from '@portal/rules/production/stages.js';
 import { useNavigation } from '@react-navigation/native';
 import { Copy, Truck } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatDate, formatDateTime, formatDay, joinParts } from '../../helpers/format';
 import { useCompanyToday } from '../../hooks/production/useProjectStore';
 import { useHasScreen } from '../../hooks/useScreens';
+import { makeStyles } from '../../hooks/useTheme';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
-import { Inline } from '../Inline';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
+import { TitleLine } from '../TitleLine';
 import { markProgress } from './MarkRow';
 import { loadName, phaseName, pieceName, weightText } from './memberTexts';
 import { StagePill } from './StagePill';
@@ -21,6 +22,7 @@ import { StageSteps } from './StageSteps';
 /** What a member is and how far it has come. */
 export function MemberFacts({ member }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const late = isLate(member, useCompanyToday());
   const facts = [
     ['drawingNo', member.drawingNo],
@@ -36,19 +38,16 @@ export function MemberFacts({ member }) {
 
   return (
     <Card>
-      <Inline spread gap="md">
-        <View style={styles.name}>
-          <Text variant="title" selectable>
-            {pieceName(member)}
+      <TitleLine status={<StagePill stage={member.stage} />}>
+        <Text variant="title" selectable>
+          {pieceName(member)}
+        </Text>
+        {member.stageAt && (
+          <Text variant="caption">
+            {joinParts(t(`stages.${member.stage}`), formatDateTime(member.stageAt))}
           </Text>
-          {member.stageAt && (
-            <Text variant="caption">
-              {joinParts(t(`stages.${member.stage}`), formatDateTime(member.stageAt))}
-            </Text>
-          )}
-        </View>
-        <StagePill stage={member.stage} />
-      </Inline>
+        )}
+      </TitleLine>
       <StageSteps stage={member.stage} />
       <Divider inset={0} />
       <View style={styles.facts}>
@@ -95,8 +94,7 @@ export function MemberRelations({ store, member }) {
   );
 }
 
-const styles = StyleSheet.create({
-  name: { flex: 1 },
+const useStyles = makeStyles(({ largeText }) => ({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
-  fact: { flexBasis: '50%', flexGrow: 1, paddingRight: 8 },
-});
+  fact: { flexBasis: largeText ? '100%' : '50%', flexGrow: 1, paddingRight: 8 },
+}));

@@ -43,7 +43,8 @@ export const MemberRow = memo(function MemberRow({
       subtitle={memberFacts(member)}
       before={tick}
       onPress={onPress && (() => onPress(member))}
-      end={
+      longSubtitle
+      status={
         <Inline gap="xs">
           {member.unsent && (
             <CloudUpload size={16} color={colors.muted} role="img" aria-label={t('members.unsent')} />

@@ -8,7 +8,9 @@ export function ProgressHeadline({ totals }) {
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="display">{totals.progress}%</Text>
+      <Text variant="display" maxFontSizeMultiplier={1.4}>
+        {totals.progress}%
+      </Text>
       <View style={styles.captions}>
         <Text variant="caption">{t('projects.byCount')}</Text>
         {totals.totalWeightKg > 0 && (

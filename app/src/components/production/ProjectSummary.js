@@ -26,13 +26,13 @@ const Trend = memo(function Trend({ members, today }) {
 export function ProjectSummary({ totals, members = NO_MEMBERS, today, stage: chosen, onStage, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const trendMembers = useDeferredValue(members, NO_MEMBERS);
   return (
     <Card style={styles.card}>
       <Touchable onPress={onOpen} accessibilityHint={t('overview.title')} style={styles.headline}>
         <ProgressHeadline totals={totals} />
-        <Trend members={trendMembers} today={today} />
+        {!largeText && <Trend members={trendMembers} today={today} />}
         <ChevronRight size={18} color={colors.outline} style={styles.chevron} />
       </Touchable>
       <StageBar counts={totals.stageCounts} />
@@ -58,12 +58,18 @@ export function ProjectSummary({ totals, members = NO_MEMBERS, today, stage: cho
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius, size }) => ({
+const useStyles = makeStyles(({ colors, largeText, space, radius, size }) => ({
   card: { paddingBottom: 6, paddingTop: space.md },
   headline: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: 10 },
   chevron: { marginHorizontal: -6 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6, marginTop: -space.xs },
-  stage: { flexGrow: 1, minHeight: size.target, padding: space.xs, borderRadius: radius.sm },
+  stage: {
+    flexGrow: 1,
+    flexBasis: largeText ? '50%' : 'auto',
+    minHeight: size.target,
+    padding: space.xs,
+    borderRadius: radius.sm,
+  },
   chosen: { backgroundColor: colors.track },
   name: { gap: 3 },
   label: { fontSize: 11.5 },

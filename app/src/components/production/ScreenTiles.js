@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useScreens } from '../../hooks/useScreens';
-import { FigureCard } from '../FigureCard';
-import { Inline } from '../Inline';
+import { FigureCard, FigureRow } from '../FigureCard';
 
 /** Turns `{screen, icon, label}` entries into actions that open it with `params`, if this person has the screen. */
 export function useScreenLinks(links, params) {
@@ -19,10 +18,10 @@ export function ScreenTiles({ links, params }) {
   const tiles = useScreenLinks(links, params);
   if (tiles.length === 0) return null;
   return (
-    <Inline align="stretch">
+    <FigureRow>
       {tiles.map((tile) => (
         <FigureCard key={tile.label} {...tile} />
       ))}
-    </Inline>
+    </FigureRow>
   );
 }

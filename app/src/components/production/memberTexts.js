@@ -8,9 +8,16 @@ export const pieceName = ({ mark, pieceNo, pieceCount }) =>
 export const weightText = ({ weightKg, weightEstimated }) =>
   `${weightEstimated ? '≈ ' : ''}${formatKg(weightKg)}`;
 
+// A line must not break inside "SD-B001" or "297 kg". U+2060 joins without showing.
+const unbroken = (text) => text?.replaceAll('-', '-\u2060').replaceAll(' ', '\u00A0');
+
 /** Profile, weight and drawing. A drawing named after the mark says nothing new. */
 export const memberFacts = (member) =>
-  joinParts(member.profile, weightText(member), member.drawingNo !== member.mark && member.drawingNo);
+  joinParts(
+    member.profile,
+    unbroken(weightText(member)),
+    member.drawingNo !== member.mark && unbroken(member.drawingNo),
+  );
 
 /** Models number their phases; lists often name them. */
 export function phaseName(phase) {

@@ -36,8 +36,14 @@ export function CalendarItemRow({ item, date }) {
   const start = (
     <>
       <View style={styles.lead}>
-        <Text variant="label">{lead}</Text>
-        {Boolean(under) && <Text variant="caption">{under}</Text>}
+        <Text variant="label" maxFontSizeMultiplier={1.4}>
+          {lead}
+        </Text>
+        {Boolean(under) && (
+          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            {under}
+          </Text>
+        )}
       </View>
       <View style={[styles.bar, { backgroundColor: tones[layer.tone].solid }]} />
     </>
@@ -53,7 +59,7 @@ export function CalendarItemRow({ item, date }) {
   );
 }
 
-const useStyles = makeStyles(() => ({
-  lead: { minWidth: 52, maxWidth: 96 },
+const useStyles = makeStyles(({ largeText }) => ({
+  lead: { minWidth: largeText ? 68 : 52, maxWidth: 96 },
   bar: { width: 4, minHeight: 34, alignSelf: 'stretch', marginVertical: 2, borderRadius: 2 },
 }));

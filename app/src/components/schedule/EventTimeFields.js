@@ -1,13 +1,12 @@
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { deviceZone } from '../../helpers/schedule/deviceDays';
 import { endAfterMove } from '../../helpers/schedule/eventForm';
+import { DateAndTime } from '../form/DateAndTime';
 import { DateField } from '../form/DateField';
 import { TimeField } from '../form/TimeField';
 import { ToggleField } from '../form/ToggleField';
-import { Inline } from '../Inline';
 import { Text } from '../Text';
 
 export function EventTimeFields({ form, timeZone }) {
@@ -27,22 +26,16 @@ export function EventTimeFields({ form, timeZone }) {
   }
 
   const pair = (side, onChange) => (
-    <Inline align="flex-start">
-      <DateField
-        {...{ form, onChange }}
-        name={`${side}Date`}
-        label={t(`schedule.event.${side}Date`)}
-        style={styles.date}
-      />
-      {!allDay && (
-        <TimeField
-          {...{ form, onChange }}
-          name={`${side}Time`}
-          label={t(`schedule.event.${side}Time`)}
-          style={styles.time}
-        />
-      )}
-    </Inline>
+    <DateAndTime
+      date={
+        <DateField {...{ form, onChange }} name={`${side}Date`} label={t(`schedule.event.${side}Date`)} />
+      }
+      time={
+        !allDay && (
+          <TimeField {...{ form, onChange }} name={`${side}Time`} label={t(`schedule.event.${side}Time`)} />
+        )
+      }
+    />
   );
 
   return (
@@ -64,5 +57,3 @@ export function EventTimeFields({ form, timeZone }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ date: { flex: 5 }, time: { flex: 4 } });

@@ -26,7 +26,7 @@ function Block({ item, lane, lanes, top, height }) {
           variant="label"
           color={text}
           numberOfLines={height > HOUR_HEIGHT ? 2 : 1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
         >
           {titleOf(item)}
         </Text>
@@ -34,7 +34,7 @@ function Block({ item, lane, lanes, top, height }) {
           variant="caption"
           color={text}
           numberOfLines={height > 1.5 * HOUR_HEIGHT ? 2 : 1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.15}
         >
           {line}
         </Text>
@@ -87,7 +87,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   block: {
     flex: 1,
     paddingHorizontal: space.sm,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderLeftWidth: 3,
     borderRadius: radius.sm,
     overflow: 'hidden',

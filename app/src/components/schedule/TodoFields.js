@@ -3,15 +3,14 @@ import { LONGEST_TODO } from '@portal/rules/schedule/todos.js';
 import { Bell, Link, Repeat, Star } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { everyText, reminderOptions, reminderText } from '../../helpers/schedule/wording';
 import { useToday } from '../../hooks/schedule/useCalendar';
 import { openLink } from '../../libs/links';
 import { ChipBar } from '../ChipBar';
 import { ChoiceSheet } from '../ChoiceSheet';
+import { DateAndTime } from '../form/DateAndTime';
 import { FieldFrame } from '../form/FieldFrame';
 import { MomentInput } from '../form/MomentInput';
-import { Inline } from '../Inline';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Toggle } from '../Toggle';
@@ -36,20 +35,29 @@ function DueFields({ todo, today, onChange }) {
 
   return (
     <>
-      <Inline align="flex-start">
-        <FieldFrame label={t('todos.due')} style={styles.date}>
-          <MomentInput optional label={t('todos.due')} value={unfinished ?? todo.due} onChange={changeDue} />
-        </FieldFrame>
-        <FieldFrame label={t('todos.time')} style={styles.time}>
-          <MomentInput
-            optional
-            mode="time"
-            label={t('todos.time')}
-            value={todo.due && todo.time}
-            onChange={(time) => onChange({ time, due: todo.due ?? today })}
-          />
-        </FieldFrame>
-      </Inline>
+      <DateAndTime
+        date={
+          <FieldFrame label={t('todos.due')}>
+            <MomentInput
+              optional
+              label={t('todos.due')}
+              value={unfinished ?? todo.due}
+              onChange={changeDue}
+            />
+          </FieldFrame>
+        }
+        time={
+          <FieldFrame label={t('todos.time')}>
+            <MomentInput
+              optional
+              mode="time"
+              label={t('todos.time')}
+              value={todo.due && todo.time}
+              onChange={(time) => onChange({ time, due: todo.due ?? today })}
+            />
+          </FieldFrame>
+        }
+      />
       <ChipBar>
         <DateChips today={today} value={todo.due} onChange={changeDue} />
       </ChipBar>
@@ -146,5 +154,3 @@ export function TodoFields({ todo, onChange, delayMs, autoFocus }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ date: { flex: 5 }, time: { flex: 4 } });

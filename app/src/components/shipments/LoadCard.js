@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDay, joinParts } from '../../helpers/format';
 import { Card } from '../Card';
-import { Inline } from '../Inline';
 import { Pill } from '../Pill';
 import { loadName } from '../production/memberTexts';
 import { Text } from '../Text';
+import { TitleLine } from '../TitleLine';
 import { LoadWeight } from './LoadWeight';
 import { STATUS_TONES, tripOf } from './shipmentTexts';
 
@@ -22,15 +22,16 @@ export function LoadCard({ load, showProject, onPress }) {
     t('shipments.scannedOf', { scanned: load.scannedCount, count });
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Inline spread align="flex-start">
-        <View style={styles.words}>
+      <View style={styles.words}>
+        <TitleLine
+          status={<Pill label={t(`shipments.statuses.${load.status}`)} tone={STATUS_TONES[load.status]} />}
+        >
           <Text variant="strong">
             {onPress ? joinParts(loadName(load.loadNo), showProject && load.projectName) : tripOf(load)}
           </Text>
-          <Text variant="caption">{onPress ? tripOf(load) : facts}</Text>
-        </View>
-        <Pill label={t(`shipments.statuses.${load.status}`)} tone={STATUS_TONES[load.status]} />
-      </Inline>
+        </TitleLine>
+        <Text variant="caption">{onPress ? tripOf(load) : facts}</Text>
+      </View>
       <LoadWeight
         weightKg={load.totalWeightKg}
         capacityKg={load.capacityKg}
@@ -45,6 +46,6 @@ export function LoadCard({ load, showProject, onPress }) {
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  words: { flex: 1, gap: 2 },
+  words: { gap: 2 },
   flag: { alignSelf: 'flex-start' },
 });

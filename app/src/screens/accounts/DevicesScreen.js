@@ -32,7 +32,7 @@ export default function DevicesScreen() {
         tone="info"
         title={name}
         subtitle={t('accounts.devices.times', { since: formatDay(createdAt), last: formatAgo(lastUsedAt) })}
-        end={
+        status={
           current ? (
             <Pill tone="success" label={t('accounts.more.device')} />
           ) : (

@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../components/form/NumberField';
 import { SubmitButton } from '../../components/form/SubmitButton';
+import { Card } from '../../components/Card';
 import { QueryState } from '../../components/QueryState';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
+import { Text } from '../../components/Text';
 import { useAbilities, useSession } from '../../hooks/accounts/useSession';
 import { useGrantLeave, useLeaveBalance } from '../../hooks/approvals/useLeave';
 import { useForm } from '../../hooks/useForm';
@@ -49,8 +51,12 @@ export default function LeaveBalanceScreen({ route }) {
       <QueryState query={query}>
         {(balance) => (
           <>
+            <Card>
+              <Text variant="caption">{t('approvals.balanceOf.remaining')}</Text>
+              <Text variant="display">{t('approvals.days', { count: balance.remaining })}</Text>
+            </Card>
             <RowGroup>
-              {['granted', 'used', 'pending', 'remaining'].map((key) => (
+              {['granted', 'used', 'pending'].map((key) => (
                 <Row
                   key={key}
                   title={t(`approvals.balanceOf.${key}`)}

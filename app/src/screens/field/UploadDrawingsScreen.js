@@ -1,7 +1,7 @@
 import { MB } from '@portal/rules/common/files.js';
 import { namesInFile } from '@portal/rules/field/names.js';
 import { drawingInput, MAX_DRAWING_BYTES } from '@portal/rules/field/schemas.js';
-import { FilePlus, X } from 'lucide-react-native';
+import { FilePlus, FileText, X } from 'lucide-react-native';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { DateField } from '../../components/form/DateField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Inline } from '../../components/Inline';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -101,14 +102,35 @@ export default function UploadDrawingsScreen({ route, navigation }) {
     append(sheets, { shouldFocus: false });
   }
 
+  const isEmpty = fields.length === 0;
+  const chooser = (variant) => (
+    <Button
+      variant={variant}
+      icon={FilePlus}
+      title={t('field.choosePdfs')}
+      disabled={form.submitting}
+      onPress={() => choose().catch(showError)}
+    />
+  );
+
   return (
     <Screen
       title={t('field.uploadDrawings')}
       footer={
-        fields.length > 0 && <SubmitButton form={form} title={t('field.upload', { count: fields.length })} />
+        isEmpty ? (
+          chooser('primary')
+        ) : (
+          <SubmitButton form={form} title={t('field.upload', { count: fields.length })} />
+        )
       }
     >
-      <Text color="muted">{t('field.uploadHint', { limitMb })}</Text>
+      {isEmpty && (
+        <EmptyState
+          icon={FileText}
+          title={t('field.uploadTitle')}
+          message={t('field.uploadHint', { limitMb })}
+        />
+      )}
       {fields.map(({ id, file }, index) => (
         <SheetCard
           key={id}
@@ -118,13 +140,7 @@ export default function UploadDrawingsScreen({ route, navigation }) {
           onRemove={() => remove(index)}
         />
       ))}
-      <Button
-        variant="secondary"
-        icon={FilePlus}
-        title={t('field.choosePdfs')}
-        disabled={form.submitting}
-        onPress={() => choose().catch(showError)}
-      />
+      {!isEmpty && chooser('secondary')}
     </Screen>
   );
 }

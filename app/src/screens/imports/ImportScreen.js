@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { confirm, showActions } from '../../components/dialogs';
-import { FigureCard } from '../../components/FigureCard';
+import { FigureCard, FigureRow } from '../../components/FigureCard';
 import { ImportChoices } from '../../components/imports/ImportChoices';
 import { ImportOutcome, tallyValues } from '../../components/imports/ImportOutcome';
 import { WorkCard } from '../../components/imports/WorkCard';
-import { Inline } from '../../components/Inline';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -28,10 +27,10 @@ function Figures({ item: { memberCount, totalWeightKg } }) {
   const { t } = useTranslation();
   const weight = (totalWeightKg < LONGEST_IN_KG ? formatKg : formatTonnes)(totalWeightKg);
   return (
-    <Inline align="stretch">
+    <FigureRow>
       <FigureCard icon={Boxes} value={formatNumber(memberCount)} label={t('imports.members')} />
       <FigureCard icon={Weight} tone="info" value={weight} label={t('imports.weight')} />
-    </Inline>
+    </FigureRow>
   );
 }
 

@@ -26,7 +26,7 @@ function ReaderRow({ reader: { name, group, readAt, confirmedAt } }) {
       start={<Avatar name={name} />}
       title={name}
       subtitle={joinParts(group, readAt && formatDateTime(confirmedAt ?? readAt))}
-      end={<Pill tone={TONES[state]} label={t(`notices.readers.state.${state}`)} />}
+      status={<Pill tone={TONES[state]} label={t(`notices.readers.state.${state}`)} />}
     />
   );
 }

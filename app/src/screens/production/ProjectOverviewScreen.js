@@ -29,7 +29,8 @@ function Figures({ view, navigation }) {
     stage,
     { count: totals.stageCounts[stage], weightKg: totals.stageWeightsKg[stage] },
   ]);
-  if (members.length === 0) return <EmptyState title={t('members.noneYet')} />;
+  if (members.length === 0)
+    return <EmptyState title={t('members.noneYet')} message={t('members.noneYetWait')} />;
 
   return (
     <>

@@ -21,8 +21,6 @@ import { useExportActions } from '../../components/imports/useExportActions';
 import { MemberBrowser } from '../../components/production/MemberBrowser';
 import { ProjectSummary } from '../../components/production/ProjectSummary';
 import { ScreenTiles, useScreenLinks } from '../../components/production/ScreenTiles';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
 import { joinParts } from '../../helpers/format';
 import { useAbilities } from '../../hooks/accounts/useSession';
 import { useMemberList } from '../../hooks/production/useMemberList';
@@ -36,6 +34,7 @@ const MODEL = { screen: 'Model', icon: Box, label: 'projects.model' };
 const TILES = [
   { screen: 'Shipments', icon: Truck, label: 'projects.shipments' },
   { screen: 'Drawings', icon: FileText, label: 'projects.drawings' },
+  { screen: 'Photos', icon: Camera, label: 'field.photos' },
 ];
 const OVERVIEW = { screen: 'ProjectOverview', icon: ChartLine, label: 'overview.title' };
 const SCAN = { screen: 'Scan', icon: ScanLine, label: 'projects.scan' };
@@ -93,9 +92,6 @@ export default function ProjectScreen({ route, navigation }) {
         />
       )}
       <ScreenTiles links={[project.modelFileKey && MODEL, ...TILES]} params={params} />
-      <RowGroup>
-        <Row icon={Camera} title={t('field.photos')} onPress={() => navigation.navigate('Photos', params)} />
-      </RowGroup>
     </>
   );
   const whenNoMembers = {

@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { confirm } from '../../components/dialogs';
+import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -46,10 +47,10 @@ export default function CalendarFeedScreen() {
 
   return (
     <Screen title={t('schedule.feed.title')} footer={query.data && action}>
-      <Text color="muted">{t('schedule.feed.about')}</Text>
       <QueryState query={query}>
-        {url && (
+        {url ? (
           <>
+            <Text color="muted">{t('schedule.feed.about')}</Text>
             <Card>
               <Text variant="label">{t('schedule.feed.address')}</Text>
               <Text selectable>{url}</Text>
@@ -66,6 +67,13 @@ export default function CalendarFeedScreen() {
               {ending(PowerOff, t('schedule.feed.revoke'), false)}
             </RowGroup>
           </>
+        ) : (
+          <EmptyState
+            icon={CalendarPlus}
+            tone="info"
+            title={t('schedule.feed.menuHint')}
+            message={t('schedule.feed.about')}
+          />
         )}
       </QueryState>
     </Screen>

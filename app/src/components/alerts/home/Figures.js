@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../helpers/format';
 import { useScreens } from '../../../hooks/useScreens';
 import { openLink } from '../../../libs/links';
-import { FigureCard } from '../../FigureCard';
-import { Inline } from '../../Inline';
+import { FigureCard, FigureRow } from '../../FigureCard';
 
 // One line for each card. It shows for those who have its `screen`.
 const FIGURES = [
@@ -46,7 +45,7 @@ export function Figures({ home }) {
   const { t } = useTranslation();
   const screens = useScreens();
   return (
-    <Inline align="stretch">
+    <FigureRow>
       {FIGURES.filter(({ screen }) => screens.some(({ name }) => name === screen)).map(
         ({ field, icon, tone, label, link }) => (
           <FigureCard
@@ -59,6 +58,6 @@ export function Figures({ home }) {
           />
         ),
       )}
-    </Inline>
+    </FigureRow>
   );
 }

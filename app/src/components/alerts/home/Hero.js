@@ -81,7 +81,7 @@ const useStyles = makeStyles(({ colors, radius, shadows, space }) => ({
   greeting: { paddingHorizontal: space.lg },
   words: { flex: 1, gap: 2 },
   date: { fontWeight: '400' },
-  actionPlace: { marginTop: -ACTION_HEIGHT / 2, paddingHorizontal: space.lg },
+  actionPlace: { marginTop: -ACTION_HEIGHT / 2, paddingHorizontal: space.lg, paddingBottom: space.sm },
   action: {
     minHeight: ACTION_HEIGHT,
     flexDirection: 'row',

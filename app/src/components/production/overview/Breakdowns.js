@@ -28,13 +28,13 @@ export function StageAmounts({ amounts, onOpen }) {
           key={stage}
           start={<Dot tone={stage} size={10} />}
           title={t(`stages.${stage}`)}
-          end={
-            <>
+          status={
+            <Inline gap="md">
               <Text variant="strong">{formatNumber(amounts[stage].count)}</Text>
               <Text color="muted" align="right" style={styles.weight}>
                 {formatWeight(amounts[stage].weightKg)}
               </Text>
-            </>
+            </Inline>
           }
           chevron
           onPress={() => onOpen(stage)}

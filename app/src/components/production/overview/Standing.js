@@ -2,7 +2,7 @@ import { CalendarCheck, CirclePause, Clock } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatNumber, formatWeight, joinParts } from '../../../helpers/format';
 import { Card } from '../../Card';
-import { FigureCard } from '../../FigureCard';
+import { FigureCard, FigureRow } from '../../FigureCard';
 import { Inline } from '../../Inline';
 import { Row } from '../../Row';
 import { RowGroup } from '../../RowGroup';
@@ -29,15 +29,17 @@ export function Standing({ figures: { totals, late, held, forecast }, onOpen }) 
       <Card onPress={() => onOpen({ stage: 'shipped' })}>
         <Inline gap="md">
           <ProgressHeadline totals={totals} />
-          <SchedulePill totals={totals} />
         </Inline>
         <StageBar counts={totals.stageCounts} />
-        <Text variant="caption">{shippedLine(totals)}</Text>
+        <Inline spread wrap>
+          <Text variant="caption">{shippedLine(totals)}</Text>
+          <SchedulePill totals={totals} />
+        </Inline>
       </Card>
-      <Inline align="stretch">
+      <FigureRow>
         {trouble(Clock, 'danger', t('members.late'), late, { late: true })}
         {trouble(CirclePause, 'warning', t('members.onHold'), held, { held: true })}
-      </Inline>
+      </FigureRow>
       {forecast && (
         <RowGroup>
           <Row
