@@ -3,8 +3,25 @@ import { startServer } from '#testkit/company.js';
 import { DEMO_PASSWORD } from '../../server/src/demo/accounts.js';
 import { signInAs } from '../../server/src/demo/people.js';
 import { seedCompany } from '../../server/src/demo/seedCompany.js';
+import { phonePhoto } from '../../server/test/field/kit.js';
 
 export { declaredScreens } from '../../scripts/screens.js';
+
+// Screens that a parameter turns into another.
+const VIEWS = {
+  ScheduleDay: 'schedule?view=day',
+  ScheduleAgenda: 'schedule?view=agenda',
+  ScheduleTodos: 'schedule?view=todos',
+  MyRequests: 'approvals?box=mine',
+  NewMaterialRequest: 'new-approval?type=material',
+  NewLeave: 'new-approval?type=leave',
+};
+
+export const otherViews = Object.entries(VIEWS).map(([name, pattern]) => ({
+  name,
+  pattern,
+  isPublic: false,
+}));
 
 /** Something of each kind for the screens' links to name: the admin's own, and the first of `project`. */
 export async function thingsToOpen(admin, project, approver) {
@@ -70,6 +87,9 @@ export async function startDemo() {
   const admin = await signInAs(server.url, 'admin', DEMO_PASSWORD);
   const [project] = (await admin.get('/projects')).items;
   const approver = await signInAs(server.url, 'approver', DEMO_PASSWORD);
+  await admin.upload(`/projects/${project.id}/photos`, await phonePhoto(), {
+    caption: 'Base plate, grid C4',
+  });
   return Object.assign(server, { admin, things: await thingsToOpen(admin, project, approver) });
 }
 
@@ -77,4 +97,20 @@ export async function startDemo() {
 export function isSettled() {
   const shown = (selector) => [...document.querySelectorAll(selector)].some((node) => node.checkVisibility());
   return shown('[role=heading], h1') && !shown('[role=progressbar]:not([aria-valuenow])');
+}
+
+/** Runs in the page: the words that are squeezed so far that a line ends inside them. */
+export function brokenWords() {
+  const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+  const broken = [];
+  for (let node = texts.nextNode(); node; node = texts.nextNode()) {
+    if (!node.parentElement.checkVisibility({ visibilityProperty: true })) continue;
+    for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d]{2,}/gu)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1) broken.push(word);
+    }
+  }
+  return broken;
 }
