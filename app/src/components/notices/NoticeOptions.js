@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deviceToday } from '../../helpers/schedule/deviceDays';
-import { DateAndTime } from '../form/DateAndTime';
+import { FieldPair } from '../form/FieldPair';
 import { DateField } from '../form/DateField';
 import { TimeField } from '../form/TimeField';
 import { ToggleField } from '../form/ToggleField';
@@ -40,9 +40,9 @@ export function NoticeOptions({ form, published }) {
       )}
       {toggle(published ? 'announceAgain' : 'later')}
       {later && !published && (
-        <DateAndTime
-          date={<DateField form={form} name="publishDate" min={today} label={t('notices.write.date')} />}
-          time={<TimeField form={form} name="publishTime" label={t('notices.write.time')} />}
+        <FieldPair
+          first={<DateField form={form} name="publishDate" min={today} label={t('notices.write.date')} />}
+          second={<TimeField form={form} name="publishTime" label={t('notices.write.time')} />}
         />
       )}
     </>

@@ -31,8 +31,12 @@ export function SelectionBar({ store, members, actionsFor, onClear }) {
         style={styles.clear}
       />
       <View role="status" style={styles.texts}>
-        <Text variant="strong">{t('members.selected', { count: members.length })}</Text>
-        <Text variant="caption">{formatWeight(weightOf(members))}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={1.3}>
+          {t('members.selected', { count: members.length })}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {formatWeight(weightOf(members))}
+        </Text>
       </View>
       {stage ? (
         <>

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deviceZone } from '../../helpers/schedule/deviceDays';
 import { endAfterMove } from '../../helpers/schedule/eventForm';
-import { DateAndTime } from '../form/DateAndTime';
+import { FieldPair } from '../form/FieldPair';
 import { DateField } from '../form/DateField';
 import { TimeField } from '../form/TimeField';
 import { ToggleField } from '../form/ToggleField';
@@ -26,11 +26,11 @@ export function EventTimeFields({ form, timeZone }) {
   }
 
   const pair = (side, onChange) => (
-    <DateAndTime
-      date={
+    <FieldPair
+      first={
         <DateField {...{ form, onChange }} name={`${side}Date`} label={t(`schedule.event.${side}Date`)} />
       }
-      time={
+      second={
         !allDay && (
           <TimeField {...{ form, onChange }} name={`${side}Time`} label={t(`schedule.event.${side}Time`)} />
         )

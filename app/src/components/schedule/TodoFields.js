@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/schedule/useCalendar';
 import { openLink } from '../../libs/links';
 import { ChipBar } from '../ChipBar';
 import { ChoiceSheet } from '../ChoiceSheet';
-import { DateAndTime } from '../form/DateAndTime';
+import { FieldPair } from '../form/FieldPair';
 import { FieldFrame } from '../form/FieldFrame';
 import { MomentInput } from '../form/MomentInput';
 import { Row } from '../Row';
@@ -35,8 +35,8 @@ function DueFields({ todo, today, onChange }) {
 
   return (
     <>
-      <DateAndTime
-        date={
+      <FieldPair
+        first={
           <FieldFrame label={t('todos.due')}>
             <MomentInput
               optional
@@ -46,7 +46,7 @@ function DueFields({ todo, today, onChange }) {
             />
           </FieldFrame>
         }
-        time={
+        second={
           <FieldFrame label={t('todos.time')}>
             <MomentInput
               optional

@@ -10,7 +10,7 @@ export function LoadWeight({ weightKg, capacityKg, label }) {
   const excess = excessText(weightKg, capacityKg);
   return (
     <>
-      <Inline spread wrap>
+      <Inline spread wrap style={{ rowGap: 0 }}>
         <Text variant="caption">{label || t('shipments.weight')}</Text>
         <Text variant="strong">{weightOfCapacity(weightKg, capacityKg)}</Text>
       </Inline>

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/form/DateField';
+import { FieldPair } from '../../components/form/FieldPair';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
@@ -36,7 +37,7 @@ function SheetCard({ form, index, file, problem, progress, onRemove }) {
   return (
     <Card>
       <Inline>
-        <Text variant="strong" style={styles.wide}>
+        <Text variant="strong" style={styles.name}>
           {joinParts(file.name, formatBytes(file.size))}
         </Text>
         <IconButton
@@ -46,10 +47,10 @@ function SheetCard({ form, index, file, problem, progress, onRemove }) {
           onPress={onRemove}
         />
       </Inline>
-      <Inline align="flex-start" gap="md">
-        <TextField {...part('drawingNo')} autoCapitalize="characters" style={styles.wide} />
-        <TextField {...part('revision')} autoCapitalize="characters" style={styles.narrow} />
-      </Inline>
+      <FieldPair
+        first={<TextField {...part('drawingNo')} autoCapitalize="characters" />}
+        second={<TextField {...part('revision')} autoCapitalize="characters" />}
+      />
       <DateField {...part('issuedOn')} max={useCompanyToday()} />
       {progress !== undefined && <ProgressBar value={progress} label={file.name} />}
       {problem && (
@@ -145,4 +146,4 @@ export default function UploadDrawingsScreen({ route, navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ wide: { flex: 2 }, narrow: { flex: 1 } });
+const styles = StyleSheet.create({ name: { flex: 1 } });
