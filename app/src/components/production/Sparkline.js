@@ -1,7 +1,7 @@
 import Svg, { Polyline } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 
-const [WIDTH, HEIGHT, EDGE] = [96, 40, 2];
+const [WIDTH, HEIGHT, EDGE] = [68, 40, 2];
 
 /** Planned against actual at a glance, from `curveOf`. */
 export function Sparkline({ curve, total }) {

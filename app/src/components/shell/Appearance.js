@@ -30,7 +30,11 @@ const paperThemeOf = ({ colors, fontFamily, dark }) => ({
   },
 });
 
-const lookOf = (theme) => ({ usual: theme, large: { ...theme, largeText: true }, paper: paperThemeOf(theme) });
+const lookOf = (theme) => ({
+  usual: theme,
+  large: { ...theme, largeText: true },
+  paper: paperThemeOf(theme),
+});
 const LOOKS = { light: lookOf(lightTheme), dark: lookOf(darkTheme) };
 const LARGE_TEXT_FROM = 1.25;
 
