@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { jsonRow } from '#platform/database/json.js';
 import { pageOf } from '#platform/database/paging.js';
 import { againstRule, invalidField, unavailable } from '#platform/refusals.js';
 import { daysLateOf } from '#rules/production/figures.js';
@@ -8,23 +7,18 @@ import { audit } from '../accounts/audit.js';
 import { isAmong, whoOf } from './plans.js';
 import { lockProject } from './projectLock.js';
 
-const asJson = jsonRow([
-  ...['id', 'code', 'name', 'client', 'partnerCompanyIds', 'archivedAt', 'version'],
-  ...['modelFileKey', 'modelBytes', 'modelRevision'],
-  ...['memberTotal', 'stageCounts', 'stageWeightsKg', 'totalWeightKg', 'heldCount', 'nextShipDate'],
-]);
 const SELECTION = [
-  asJson,
+  'summary',
   'memberTotal',
   'nextShipDate',
   sql`(stage_counts -> 'shipped')::integer`.as('shipped'),
 ];
 
 /** Adds the figures that the rules work out to a project's JSON text, which is not parsed on its way through. */
-function withFigures({ json, memberTotal, nextShipDate, shipped }, today) {
+function withFigures({ summary, memberTotal, nextShipDate, shipped }, today) {
   const progress = progressOf(shipped, memberTotal);
-  const figures = `"memberShipped":${shipped},"progress":${progress},"daysLate":${daysLateOf(nextShipDate, today)}`;
-  return { json: `${json.slice(0, -1)},${figures}}`, progress, nextShipDate };
+  const figures = `"progress":${progress},"daysLate":${daysLateOf(nextShipDate, today)}`;
+  return { json: `${summary.slice(0, -1)},${figures}}`, progress, nextShipDate };
 }
 
 let byId;

@@ -41,18 +41,31 @@ export function connectDatabase({ databaseUrl, dataDir, inMemory }, log) {
   pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
 
   const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
-  const kyselyOn = (source) => new Kysely({ dialect: new PostgresDialect({ pool: source }), plugins });
-  const db = kyselyOn(pool);
+  const dialect = new PostgresDialect({ pool });
+  const db = new Kysely({ dialect, plugins });
   const onTrip = sharedTrips(pool);
+
+  const [compiler, adapter] = [dialect.createQueryCompiler(), dialect.createAdapter()];
 
   /** A `db` that sends `first` with each statement, and lets `check(row)` refuse before any answer is seen. */
   function behind(first, check) {
-    async function queryBoth(text, values) {
-      const [before, result] = await onTrip((client) => client.queryPair(first, { text, values }));
+    async function executeQuery({ sql: text, parameters: values }) {
+      const [before, { rows }] = await onTrip((client) => client.queryPair(first, { text, values }));
       check(before.rows[0]);
-      return result;
+      return { rows };
     }
-    return kyselyOn({ connect: () => ({ query: queryBoth, release() {} }) });
+    // One is made for each request, so it is as little of a driver as Kysely takes.
+    const driver = {
+      init: async () => {},
+      acquireConnection: () => ({ executeQuery }),
+      releaseConnection() {},
+    };
+    const parts = {
+      createDriver: () => driver,
+      createQueryCompiler: () => compiler,
+      createAdapter: () => adapter,
+    };
+    return new Kysely({ dialect: parts, plugins });
   }
 
   /** For libraries that bring their own SQL. Unlike `pool.query`, a failure keeps the connection. */

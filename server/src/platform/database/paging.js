@@ -13,6 +13,12 @@ function readCursor(cursor, length) {
   throw badCursor();
 }
 
+// It is each row's last field, and deleting that is far quicker than copying the rest.
+function withoutKey(row) {
+  delete row.pageKey;
+  return row;
+}
+
 const keysOf = (by) => by.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
 
 /** Narrows `query` to the rows of a page and one more, which tells whether there is a next. */
@@ -37,7 +43,7 @@ export async function pageOf(query, { limit, cursor, atMost }, by, direction) {
   const rows = await page.execute();
   const last = rows.length > limit && rows[limit - 1].pageKey;
   return {
-    items: rows.slice(0, limit).map(({ pageKey, ...item }) => item),
+    items: rows.slice(0, limit).map(withoutKey),
     nextCursor: last ? Buffer.from(last).toString('base64url') : null,
   };
 }
