@@ -28,14 +28,18 @@ export class Scene {
     const order = new Uint32Array(parts.count);
     let large = 0;
     let small = parts.count;
+    let area = 0;
     for (let part = 0; part < parts.count; part++) {
       const length = lengths[parts.shape[part]];
+      area += length * this.shapes[parts.shape[part]].width;
       if (length >= FITTING_METRES || this.isMain(part)) order[large++] = part;
       else if (length >= 0) order[--small] = part;
     }
     this.#fittingParts = order.subarray(small);
     this.frame = this.#treeOf(order.subarray(0, large));
     this.bounds = this.frame.box.clone().expandByScalar(FITTING_METRES);
+    /** The parts' area from the side, over the square of the model's diagonal. */
+    this.fullness = area / this.bounds.min.distanceToSquared(this.bounds.max);
   }
 
   get fittings() {

@@ -1,3 +1,4 @@
+import { clamp } from 'three/src/math/MathUtils.js';
 import { CELLS_TO_SHOW } from './sortParts.js';
 import { FITTING_METRES } from './Scene.js';
 import { FINEST_CELL } from './simplify.js';
@@ -7,7 +8,8 @@ export const REST_PIXELS = 2;
 
 const DEPTH_RATIO_TO_SPLIT = 1.7;
 const PARTS_TO_TRIM = 1500;
-const FEW_PARTS = 2000;
+/** Below this fullness, cells shrink in step with it, but to no less than a share of their size. */
+const SPARSE = { fullness: 0.03, leastShare: 0.4 };
 const MOST_PARTS = 30_000;
 
 /** Cells come in steps, so that a mesh serves a range of distances. In motion the steps are wider. */
@@ -24,8 +26,9 @@ export const cellFor = (view, box, pixels) =>
  * With `full`, nothing is too small.
  */
 export function chooseDetail(scene, view, { pixels: asked, full }, section) {
-  // In a small model each detail is a larger share of the picture, and costs little.
-  const pixels = asked === REST_PIXELS && scene.parts.count < FEW_PARTS ? asked * 0.6 : asked;
+  // A sparse model covers few pixels, so each detail is a larger share of its picture.
+  const share = clamp(scene.fullness / SPARSE.fullness, SPARSE.leastShare, 1);
+  const pixels = asked === REST_PIXELS ? asked * share : asked;
   const chosen = [];
   const tooSmall = (longest, box) => !full && longest < cellFor(view, box, pixels) * CELLS_TO_SHOW;
 
