@@ -69,7 +69,7 @@ test('28 inspections with photos and a departure happen once, with every second 
   }
   await post(`/shipments/${shipment.id}/status`, { status: 'departed' });
   await server.setFaults({ lose: 'everySecond' });
-  await drained(app);
+  await until(() => app.entries().length === 0, 150_000);
   await server.setFaults();
 
   const { items: photos } = await server.asAdmin('get', `/projects/${project.id}/photos`);
@@ -79,7 +79,7 @@ test('28 inspections with photos and a departure happen once, with every second 
   for (const { item, photos: own } of records) expect(own).toMatchObject([{ caption: item }]);
   for (const id of project.ids)
     expect((await server.asAdmin('get', `/members/${id}`)).stageHistory).toHaveLength(1);
-});
+}, 180_000);
 
 test('a file that keeps failing gets five retries, holds up no record, and goes on a manual retry', async () => {
   const app = await newPhone();

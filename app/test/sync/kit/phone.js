@@ -8,8 +8,8 @@ afterEach(async () => {
   await until(isNetworkIdle);
 });
 
-export async function until(check) {
-  for (const deadline = Date.now() + 30_000; Date.now() < deadline;) {
+export async function until(check, patienceMs = 30_000) {
+  for (const deadline = Date.now() + patienceMs; Date.now() < deadline;) {
     if (await check()) return;
     await new Promise((resolve) => setTimeout(resolve, 10));
   }

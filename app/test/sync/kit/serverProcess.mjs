@@ -28,7 +28,13 @@ const commands = {
   /** `lose` is how many replies to lose, or 'everySecond'. `only` is the start of a path. */
   setFaults({ only = '', lose = 0, ...switches } = {}) {
     let replies = 0;
-    const loseReply = () => (lose === 'everySecond' ? replies++ % 2 === 0 : replies++ < lose);
+    // Counted for each call, or two that run in step could leave one losing every reply.
+    const lostLast = new Set();
+    function losesThisTime({ headers, url }) {
+      const call = headers['idempotency-key'] ?? url;
+      return !lostLast.delete(call) && Boolean(lostLast.add(call));
+    }
+    const loseReply = (request) => (lose === 'everySecond' ? losesThisTime(request) : replies++ < lose);
     Object.assign(company.faults.reset(), switches, { loseReply, only: ({ url }) => url.startsWith(only) });
   },
 };
