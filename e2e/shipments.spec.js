@@ -46,6 +46,9 @@ test('Acceptance check 8: Shipment progress', async ({ company, page }) => {
     await page.getByRole('checkbox', { name: new RegExp(`^${mark}`) }).click();
   await button(page, 'Next: the truck').click();
   await page.getByLabel('Destination').fill('Harbour site');
+  await button(page, 'Back').click();
+  await button(page, 'Next: the truck').click();
+  await expect(page.getByLabel('Destination')).toHaveValue('Harbour site');
   await page.getByLabel('Truck number').fill('82-4417');
   await page.getByLabel('Truck capacity').fill('4000');
   await expect(shown(page, '280 kg over capacity')).toBeVisible();

@@ -51,5 +51,5 @@ export function useDraft({ getValues, reset, subscribe }, draftKey) {
     return forget();
   }
 
-  return { restored, forget, discard };
+  return { isKept: Boolean(key), restored, forget, discard };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/form/DateField';
+import { DraftNote } from '../../components/form/DraftNote';
 import { NumberField } from '../../components/form/NumberField';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
@@ -57,6 +58,8 @@ function TruckForm({ store, load, params, title, navigation }) {
   const form = useForm({
     schema: shipmentFields,
     defaultValues: { date, truckNo, destination, capacityKg },
+    // An old draft of an edit would undo what a colleague has changed since.
+    draftKey: load ? undefined : `load-${params.projectId}`,
     onSubmit: save,
   });
   useLeaveGuard(form);
@@ -64,6 +67,7 @@ function TruckForm({ store, load, params, title, navigation }) {
 
   return (
     <Screen title={title} subtitle={store.project.name} footer={<SubmitButton form={form} />}>
+      <DraftNote form={form} />
       <Card style={{ gap: 8 }}>
         <LoadWeight
           label={t('members.count', { count: members.length })}
