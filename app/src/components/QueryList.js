@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -10,6 +11,19 @@ import { usePageStyles } from './Screen';
 
 const idOf = (item) => String(item.id);
 const itemsOf = (query) => query.items ?? query.data?.items ?? query.data ?? [];
+
+// A row's size arrives a moment late, and FlashList throws if the list has meanwhile shrunk past that row.
+function useCell(count) {
+  const latest = useRef(count);
+  latest.current = count;
+  const [Cell] = useState(
+    () =>
+      function Cell({ index, onLayout, ...props }) {
+        return <View {...props} onLayout={(event) => index < latest.current && onLayout(event)} />;
+      },
+  );
+  return Cell;
+}
 
 /**
  * A long list inside `<Screen scroll={false}>`, with every state: loading, failed, `empty` (`EmptyState`
@@ -31,6 +45,7 @@ export function QueryList({
   const page = usePageStyles();
   const insets = useSafeAreaInsets();
   const pull = usePullToRefresh(onRefresh);
+  const Cell = useCell(items.length);
   const emptyState = empty ? <EmptyState {...empty} /> : null;
 
   function renderFramed(cell) {
@@ -56,6 +71,7 @@ export function QueryList({
       data={items}
       keyExtractor={idOf}
       renderItem={renderFramed}
+      CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       // Left on, rows that arrive at the top would push the list's start out of sight.
