@@ -16,10 +16,11 @@ function watch(context, faults) {
     'response',
     (response) => response.status() === 500 && faults.push(`500 from ${response.url()}`),
   );
-  context.on('request', (request) => {
+  const checkHost = (request) => {
     const { protocol, hostname } = new URL(request.url());
-    if (protocol.startsWith('http') && hostname !== '127.0.0.1') faults.push(`Request to ${request.url()}`);
-  });
+    if (/^(http|ws)/.test(protocol) && hostname !== '127.0.0.1') faults.push(`Request to ${request.url()}`);
+  };
+  context.on('request', checkHost).on('page', (page) => page.on('websocket', checkHost));
 }
 
 export const test = base.extend({
