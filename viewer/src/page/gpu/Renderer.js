@@ -13,7 +13,7 @@ const HAZE = 0.3;
 /** A few members over the rest are drawn bold, and not faded by distance. */
 const STANDING_OUT = { thinnest: 5, haze: [0, 0, 0] };
 const GHOST_WASH = 0.94;
-const INKS = { lit: [1, 0, 1], plain: [1, 0, 0], edge: [0.52, 1, 0], cap: [0.4, 1, 0] };
+const INKS = { lit: [1, 0, 1, 0], plain: [1, 0, 0, 0], edge: [0.52, 1, 0, 1.2], cap: [0.4, 1, 0, -0.5] };
 /** The outline's outer band and the gap inside it, in CSS pixels. */
 const OUTLINE_WIDTHS = [4, 1.25];
 
@@ -29,7 +29,6 @@ export class Renderer {
   #outline = null;
   #shared = null;
   #cut = false;
-  #depthSteps = 0;
 
   constructor(gl) {
     this.gl = gl;
@@ -37,7 +36,6 @@ export class Renderer {
     gl.bindTexture(gl.TEXTURE_2D, this.#texture);
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, gl.NEAREST);
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MAG_FILTER, gl.NEAREST);
-    gl.enable(gl.POLYGON_OFFSET_FILL);
     this.#warmUp();
   }
 
@@ -66,8 +64,6 @@ export class Renderer {
       mesh.looksVersion = looks.version;
     }
     this.#cut = Boolean(section);
-    // Faces stand back from their edges. A long lens rounds depth more, and has more steps to spare.
-    this.#depthSteps = 2 + (64 * view.near) / view.far;
     this.#shared = {
       ...frameUniforms(view, theme),
       looks: this.#texture,
@@ -122,7 +118,6 @@ export class Renderer {
     gl.enable(gl.DEPTH_TEST);
     gl.enable(gl.CULL_FACE);
     gl.cullFace(gl.BACK);
-    gl.polygonOffset(1, this.#depthSteps);
     drawRun('triangles', gl.TRIANGLES, 'mesh', INKS.lit);
     drawRun('lines', gl.LINES, 'mesh');
     if (!plain) drawRun('edges', gl.LINES, 'mesh', INKS.edge);
@@ -130,7 +125,6 @@ export class Renderer {
     if (!this.#cut) return;
     // The inside of a solid shows only where the plane opens it, and there it reads as the cut face.
     gl.cullFace(gl.FRONT);
-    gl.polygonOffset(2, 2 * this.#depthSteps);
     drawRun('triangles', gl.TRIANGLES, 'mesh', INKS.cap);
   }
 

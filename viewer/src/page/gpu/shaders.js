@@ -32,7 +32,7 @@ uniform float pixel; // its size at one metre's depth
 uniform vec3 haze; // the depth where it starts, its gain a metre, its limit
 uniform vec3 backdrop;
 uniform vec4 wash; // a colour, and how much of it replaces the member's own
-uniform vec3 ink; // brightness, how far it applies, and how far the light does
+uniform vec4 ink; // brightness, how far it applies, how far the light does, and pixels towards the eye
 uniform vec4 plane;
 ${VARYINGS('out')}
 void main() {
@@ -50,6 +50,8 @@ void main() {
   vec3 reach = (abs(across * ways) + abs(through * ways)) / ${RIBBON_STEPS_PER_METRE}.;
   point += ways * max(reach * vec3(1., 1., .7), vec3(least, least, 0.));
 #endif
+  // Not a polygon offset, which software renderers apply to lines at random.
+  point += (eye - position) * pixel * ink.w;
   vec4 clip = matrix * vec4(point, 1.);
   float depth = max(clip.w, .01);
 

@@ -9,7 +9,7 @@ export const REST_PIXELS = 2;
 const DEPTH_RATIO_TO_SPLIT = 1.7;
 const PARTS_TO_TRIM = 1500;
 /** Below this fullness, cells shrink in step with it, but to no less than a share of their size. */
-const SPARSE = { fullness: 0.03, leastShare: 0.4 };
+const SPARSE = { fullness: 0.036, leastShare: 0.4 };
 const MOST_PARTS = 30_000;
 
 /** Cells come in steps, so that a mesh serves a range of distances. In motion the steps are wider. */
