@@ -5,7 +5,6 @@ import { unavailable } from '#platform/refusals.js';
 import { memberSchema } from '#rules/production/answers.js';
 import { markOrderKey, searchKey } from '#rules/production/marks.js';
 import { historyOfMember } from './history.js';
-import { whoOf } from './plans.js';
 import { checkProject } from './projectLock.js';
 
 const COLUMNS = Object.keys(memberSchema.shape);
@@ -25,18 +24,20 @@ export function membersWhere(
   if (q) query = query.where(sql`strpos(search_text, ${searchKey(q)}) > 0`);
   if (q && leading) query = query.where(sql`starts_with(search_text, ${searchKey(q)})`);
   if (late === undefined) return query;
-  return query.where(
-    sql`coalesce(stage <> 'shipped' and planned_ship_date < ${whoOf(ctx).day}, false) = ${late}`,
-  );
+  const today = sql`(select (request_time() at time zone time_zone)::date from company)`;
+  return query.where(sql`coalesce(stage <> 'shipped' and planned_ship_date < ${today}, false) = ${late}`);
 }
 
 export const inMarkOrder = (query) => query.orderBy('orderKey').orderBy('serial').execute();
 
 /** As JSON text. */
 export async function listMembers(ctx, projectId, query) {
+  const page = await pageOf(membersWhere(ctx, { ...query, projectId }, asJson), query, [
+    'orderKey',
+    'serial',
+  ]);
   checkProject(ctx, projectId);
-  const members = membersWhere(ctx, { ...query, projectId }, asJson);
-  return pageText(await pageOf(members, query, ['orderKey', 'serial']));
+  return pageText(page);
 }
 
 const ACROSS_PROJECTS = ['orderKey', 'projectId', 'serial'];

@@ -32,6 +32,7 @@ function addReads(route) {
     '/projects/:id/members',
     {
       roles: VIEW_ROLES,
+      oneTrip: true,
       summary: 'List members by mark',
       querystring: memberQuery,
       gives: pageSchema(memberSchema),
