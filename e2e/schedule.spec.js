@@ -76,9 +76,15 @@ test('offline edits merge by field, and a deleted to-do does not return', async 
   const { admin } = company;
   const kept = await admin.post('/todos', { title: 'Check welds' });
   const gone = await admin.post('/todos', { title: 'Old task' });
+  let signal = true;
+  await page.route('**/todos/sync', async (route) => {
+    const response = signal && (await route.fetch());
+    // Asked again, since a read that is under way when the signal goes could bring the changes below.
+    await (signal && response ? route.fulfill({ response }) : route.abort());
+  });
   await signIn(page, admin, TODOS);
   await expect(tick(page, 'Old task')).toBeVisible();
-  await page.route('**/todos/sync', (route) => route.abort());
+  signal = false;
 
   await admin.patch(`/todos/${kept.id}`, { title: 'Check all welds' });
   await admin.delete(`/todos/${gone.id}`);
