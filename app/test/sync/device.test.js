@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getDocumentAsync } from 'expo-document-picker';
+import Toast from 'react-native-toast-message';
 import { coalesce } from '../../src/helpers/concurrency';
 import { pickDocuments } from '../../src/libs/documentPicker';
 import { isOnMobileData } from '../../src/libs/network';
@@ -17,6 +18,17 @@ test('NetInfo never tests the connection against another company’s server', as
 test('a cancelled picker gives no files', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await pickDocuments()).toEqual([]);
+});
+
+test('a file that cannot be read is reported, and a second tap on the picker is not', async () => {
+  const show = jest.spyOn(Toast, 'show');
+  getDocumentAsync.mockRejectedValueOnce({ code: 'ERR_PICKING_IN_PROGRESS' });
+  expect(await pickDocuments()).toEqual([]);
+  expect(show).not.toHaveBeenCalled();
+
+  getDocumentAsync.mockRejectedValueOnce({ code: 'ERR_FAILED_TO_READ_DOCUMENT' });
+  expect(await pickDocuments()).toEqual([]);
+  expect(show.mock.calls[0][0].text1).toMatch('could not be opened');
 });
 
 test('calls that arrive during a run share exactly one more', async () => {

@@ -12,7 +12,6 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { errorText } from '../../helpers/errors';
 import { useImports, useUploadImport } from '../../hooks/production/useImports';
 import { pickDocuments } from '../../libs/documentPicker';
-import { showError } from '../../libs/toast';
 
 export default function ImportsScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -21,7 +20,7 @@ export default function ImportsScreen({ route, navigation }) {
   const upload = useUploadImport(projectId);
   const open = ({ id }) => navigation.navigate('ImportPreview', { importId: id });
   const send = (file) => file && upload.mutate(file, { onSuccess: open });
-  const pick = () => pickDocuments().then(([file]) => send(file), showError);
+  const pick = () => pickDocuments().then(([file]) => send(file));
 
   const header = (
     <>
