@@ -22,12 +22,15 @@ test.describe.configure({ mode: 'default', timeout: 1_200_000 });
 
 const STOPS = [...declaredScreens(), ...(SCREENSHOTS ? otherViews : [])];
 const SMALL = { viewport: { width: 360, height: 740 } };
+const DESKTOP = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 const CONDITIONS = {
   phone: {},
   'small-dark-korean': { ...SMALL, colorScheme: 'dark', locale: 'ko-KR' },
   ...(SCREENSHOTS && {
-    desktop: { viewport: { width: 1280, height: 800 }, hasTouch: false },
+    desktop: DESKTOP,
+    'desktop-dark': { ...DESKTOP, colorScheme: 'dark' },
     'large-text': { textSize: 32 },
+    'large-text-korean': { textSize: 32, locale: 'ko-KR' },
     offline: { ...SMALL, offline: true },
   }),
 };
