@@ -92,7 +92,11 @@ test('an expired sign-in returns to Sign-in, and then to the form with its draft
 }) => {
   await signIn(page, company.admin, '/company');
   await fill(page, { 'Company name': 'Half-typed Ste' });
-  company.clock.advance(400 * 24 * 3600_000);
+  // Only as the save leaves, or a read in the background could end the sign-in before the tap.
+  await page.route('**/company', (route) => {
+    if (route.request().method() !== 'GET') company.clock.advance(400 * 24 * 3600_000);
+    return route.continue();
+  });
   await button(page, 'Save').click();
   await expect(text(page, 'Your sign-in has expired.')).toBeVisible();
 
