@@ -88,7 +88,8 @@ export async function startPostgres({ fsync = false } = {}) {
     },
   };
   await postgres.start();
-  await onServer(urlOf('postgres'), 'create role portal login createdb createrole');
+  // Dropping a database by force may have to end an autovacuum worker.
+  await onServer(urlOf('postgres'), 'create role portal login createdb createrole in role pg_signal_backend');
   return postgres;
 }
 
