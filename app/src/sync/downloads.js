@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { noAnswer } from '../api/ApiError';
 import { api } from '../api/client';
 import { filesApi } from '../api/filesApi';
@@ -69,7 +70,8 @@ export async function removeDownloads(projectId) {
 /** Hands a stored file to the share sheet, or to the browser's downloads. */
 export const shareStoredFile = async (key, options) => shareFile(await downloadFile(key, options));
 
-/** The same for a document that a route makes on demand. Options: `method`, `params`, `body`. */
+/** The same for a document that a route makes on demand, in the app's language. Options: `method`, `body`. */
 export async function shareDocument(path, name, options) {
-  await shareFile({ name, ...(await api.document(path, options)) });
+  const params = { language: i18next.language };
+  await shareFile({ name, ...(await api.document(path, { ...options, params })) });
 }

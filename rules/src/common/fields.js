@@ -15,6 +15,9 @@ export const orDefault = (schema, fallback) => schema.nullish().transform((value
 /** A yes or no in a query string or a multipart field. */
 export const flag = z.stringbool();
 
+/** The language of a document's own words. */
+export const languageQuery = z.object({ language: z.enum(['en', 'ko']).default('en') });
+
 export const pageQuery = z.object({
   limit: z.coerce.number().int().min(1).max(1000).default(100),
   cursor: z.string().max(2000).optional(),

@@ -17,10 +17,11 @@ async function preview(bytes, choices) {
   return { ...plan, apply };
 }
 
-async function unusedCodes() {
-  const fields = ['ID', 'One-time code'].map((key) => ({ key, type: 'text', headings: [key] }));
-  const { rows } = await readTable({ bytes: await admin.get('/staff-imports/codes'), fields });
-  return Object.fromEntries(rows.map(({ values }) => [values.ID, values['One-time code']]));
+async function unusedCodes({ language, heading } = { heading: 'One-time code' }) {
+  const fields = ['ID', heading].map((key) => ({ key, type: 'text', headings: [key] }));
+  const bytes = await admin.get('/staff-imports/codes', language && { language });
+  const { rows } = await readTable({ bytes, fields });
+  return Object.fromEntries(rows.map(({ values }) => [values.ID, values[heading]]));
 }
 
 const personWith = async (q) => (await admin.get('/users', { q })).items[0];
@@ -46,7 +47,7 @@ test('a Korean spreadsheet export becomes accounts that choose their own passwor
   assert.deepEqual(manager.administeredDepartmentIds, [manager.departmentId]);
   assert.equal((await personWith('X-1')).kind, 'partner');
 
-  const codes = await unusedCodes();
+  const codes = await unusedCodes({ language: 'ko', heading: '일회용 코드' });
   await anonymous.post('/auth/redeem-code', { loginId: '007', code: codes['007'], password: PASSWORD });
   const welder = await company.signIn('007');
   assert.deepEqual([welder.roles, welder.projectIds], [PRESETS.field, [project.id]]);

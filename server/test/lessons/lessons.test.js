@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import readSheets from 'read-excel-file/node';
 import { LESSON_FIELDS } from '#modules/lessons/importLessons.js';
 import { STARTER_LESSONS } from '#modules/lessons/starterLessons.js';
 import { addDays } from '#rules/schedule/days.js';
@@ -94,4 +95,20 @@ test('imported lessons follow the starters, and then all start again unless that
   assert.equal(await sentenceOn(addDays(FIRST_DAY, 61)), STARTER_LESSONS[0].sentence);
   await (await adminOn(FIRST_DAY)).patch('/lesson-plan', { repeat: false });
   assert.equal(await sentenceOn(addDays(FIRST_DAY, 61)), undefined);
+});
+
+test('the empty list, filled in, imports in either language', async () => {
+  const admin = await adminOn(FIRST_DAY);
+  for (const [language, first] of Object.entries({ en: 'Date', ko: '날짜' })) {
+    const [
+      {
+        data: [headings],
+      },
+    ] = await readSheets(await admin.get('/lesson-plan/template', { language }));
+    assert.equal(headings[0], first);
+    const row = ['', language, '뜻', 'Example', ...Array(3).fill(['Q', 'Yes', 'No', '', '', 'A'])];
+    const { count } = await admin.get('/lesson-plan');
+    const plan = await admin.upload('/lesson-plan/import', { name: 'a.csv', bytes: `${headings}\n${row}` });
+    assert.equal(plan.count, count + 1);
+  }
 });

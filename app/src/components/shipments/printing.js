@@ -38,5 +38,5 @@ export function printDeliveryNote(project, load) {
     showsIn(project.id)(entry) && entry.meta.shipmentId === load.id && entry.status !== 'sent';
   if (queuedEntries().some(isUnsent)) return showToast(t('shipments.print.unsent'), { failed: true });
   const name = `${project.code} ${t('shipments.print.note')} ${load.loadNo}`;
-  return print(`/shipments/${load.id}/delivery-note`, name, { params: { language: i18next.language } });
+  return print(`/shipments/${load.id}/delivery-note`, name);
 }

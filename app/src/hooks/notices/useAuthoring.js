@@ -23,5 +23,4 @@ export const useReaders = (id, state) =>
     gcTime: 60_000,
   });
 
-export const exportReaders = (id, name, language) =>
-  shareDocument(noticePath(id, '/readers.xlsx'), name, { params: { language } });
+export const exportReaders = (id, name) => shareDocument(noticePath(id, '/readers.xlsx'), name);

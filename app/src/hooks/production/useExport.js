@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import i18next from 'i18next';
 import { shareDocument } from '../../sync/downloads';
 
 /** Shares or downloads a project's workbook: `mutate('members')` or `mutate('shipments')`. */
@@ -9,6 +8,5 @@ export const useExport = (project) =>
       shareDocument(
         `/projects/${project.id}/${what}.xlsx`,
         `${project.code.replace(/[/\\]/g, '-')} ${what}.xlsx`,
-        { params: { language: i18next.language } },
       ),
   });

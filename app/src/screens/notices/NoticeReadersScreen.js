@@ -53,7 +53,7 @@ function RemindButton({ noticeId, waiting }) {
 }
 
 export default function NoticeReadersScreen({ route }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { noticeId } = route.params;
   const [state, setState] = useState('waiting');
   const { data: notice } = useNotice(noticeId);
@@ -64,11 +64,9 @@ export default function NoticeReadersScreen({ route }) {
   const waiting = known ? tally.people - done : 0;
 
   const save = () =>
-    exportReaders(
-      noticeId,
-      `${t('notices.readers.title')} - ${notice.title.slice(0, 50)}.xlsx`,
-      i18n.language,
-    ).catch(showError);
+    exportReaders(noticeId, `${t('notices.readers.title')} - ${notice.title.slice(0, 50)}.xlsx`).catch(
+      showError,
+    );
   const segments = [
     { value: 'waiting', label: `${t('notices.readers.waiting')} ${waiting}` },
     {

@@ -5,18 +5,25 @@ import {
   staffPreviewSchema,
   staffSummarySchema,
 } from '#rules/accounts/staffList.js';
+import { languageQuery } from '#rules/common/fields.js';
 import { COMPANY_ADMINS, describe } from './describe.js';
 import { applyStaff, previewStaff, readStaffList, unusedFirstCodes } from './staffImport.js';
 
 const config = { ...COMPANY_ADMINS, slow: true };
 
-const CODE_COLUMNS = [
-  ...['Department', 'Partner company', 'Name', 'ID', 'One-time code'].map((heading) => ({
-    heading,
-    width: 22,
-  })),
-  { heading: 'Expires', type: 'date', width: 12 },
-];
+const CODE_HEADINGS = {
+  en: ['Department', 'Partner company', 'Name', 'ID', 'One-time code', 'Expires'],
+  ko: ['부서', '협력사', '이름', 'ID', '일회용 코드', '만료일'],
+};
+
+function codeSheet(rows, language) {
+  const columns = CODE_HEADINGS[language].map((heading) => ({ heading, width: 22 }));
+  return {
+    name: CODE_HEADINGS[language][4],
+    columns: columns.with(-1, { ...columns.at(-1), type: 'date' }),
+    rows,
+  };
+}
 
 export default async function staffRoutes(api) {
   const withList = (work) => async (request) => {
@@ -44,10 +51,17 @@ export default async function staffRoutes(api) {
 
   api.get(
     '/staff-imports/codes',
-    { config, schema: { tags: ['accounts'], summary: 'The unused codes of imported people, as xlsx' } },
+    {
+      config,
+      schema: {
+        tags: ['accounts'],
+        summary: 'The unused codes of imported people, as xlsx',
+        querystring: languageQuery,
+      },
+    },
     async (request, reply) => {
       const rows = await request.transact(unusedFirstCodes);
-      return sendWorkbook(reply, 'one-time-codes.xlsx', [{ name: 'Codes', columns: CODE_COLUMNS, rows }]);
+      return sendWorkbook(reply, 'one-time-codes.xlsx', [codeSheet(rows, request.query.language)]);
     },
   );
 }

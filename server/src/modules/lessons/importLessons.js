@@ -12,10 +12,11 @@ const NUMBERS = [1, 2, 3];
 const LETTERS = ['A', 'B', 'C', 'D'];
 const text = (key, headings, required = true) => ({ key, type: 'text', headings, required, longest: 500 });
 
+/** The empty list has each field's first heading in English, and its last in Korean. */
 export const LESSON_FIELDS = [
   { key: 'date', type: 'date', headings: ['Date', '날짜'] },
   text('sentence', ['Sentence', '문장']),
-  text('meaning', ['Meaning', '뜻', '의미']),
+  text('meaning', ['Meaning', '의미', '뜻']),
   text('example', ['Example', '예문']),
   ...NUMBERS.flatMap((n) => [
     text(`q${n}`, [`Question ${n}`, `Q${n}`, `문제 ${n}`]),

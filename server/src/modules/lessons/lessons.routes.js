@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { sendWorkbook } from '#platform/tables/sendWorkbook.js';
-import { plainDate } from '#rules/common/fields.js';
+import { languageQuery, plainDate } from '#rules/common/fields.js';
 import { MAX_TABLE_BYTES } from '#rules/common/tables.js';
 import { answersInput, dailyLessonSchema } from '#rules/lessons/lessons.js';
 import { importLessons, LESSON_FIELDS, readLessonList } from './importLessons.js';
@@ -73,9 +73,13 @@ export default async function lessonRoutes(api) {
 
   api.get(
     '/lesson-plan/template',
-    { config: { roles, slow: true }, schema: { tags, summary: 'An empty lesson list, as xlsx' } },
-    (_request, reply) => {
-      const columns = LESSON_FIELDS.map(({ headings }) => ({ heading: headings[0], width: 20 }));
+    {
+      config: { roles, slow: true },
+      schema: { tags, summary: 'An empty lesson list, as xlsx', querystring: languageQuery },
+    },
+    ({ query }, reply) => {
+      const at = query.language === 'ko' ? -1 : 0;
+      const columns = LESSON_FIELDS.map(({ headings }) => ({ heading: headings.at(at), width: 20 }));
       return sendWorkbook(reply, 'lessons.xlsx', [{ name: 'Lessons', columns, rows: [] }]);
     },
   );

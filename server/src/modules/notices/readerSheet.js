@@ -1,6 +1,6 @@
 import { readerState } from '#rules/notices/readers.js';
 
-export const SHEET_WORDS = {
+const SHEET_WORDS = {
   en: {
     name: 'Readers',
     columns: ['Name', 'Department or company', 'Status', 'Read', 'Confirmed'],

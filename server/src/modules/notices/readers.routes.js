@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { sendWorkbook } from '#platform/tables/sendWorkbook.js';
-import { idParams as params, pageSchema } from '#rules/common/fields.js';
+import { idParams as params, languageQuery, pageSchema } from '#rules/common/fields.js';
 import { readerQuery, readerSchema, tallySchema } from '#rules/notices/schemas.js';
 import { everyReader, listReaders, remindTheRest, tallyOf } from './readers.js';
-import { readerSheet, SHEET_WORDS } from './readerSheet.js';
+import { readerSheet } from './readerSheet.js';
 
 const tags = ['notices'];
 const config = { roles: ['notice.post'] };
@@ -46,7 +46,7 @@ export default async function readerRoutes(api) {
         tags,
         summary: 'The same list as a workbook',
         params,
-        querystring: z.object({ language: z.enum(Object.keys(SHEET_WORDS)).default('en') }),
+        querystring: languageQuery,
       },
     },
     async (request, reply) => {

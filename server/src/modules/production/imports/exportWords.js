@@ -35,7 +35,7 @@ const KOREAN = {
   delivered: '도착',
 };
 
-export const EXPORT_WORDS = { en: {}, ko: KOREAN };
+const EXPORT_WORDS = { en: {}, ko: KOREAN };
 
 // The other cells hold what people typed.
 const WORDED = ['stage', 'status', 'hold'];

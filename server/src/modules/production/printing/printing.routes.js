@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { sendDocument } from '#platform/http/sendDocument.js';
 import { offThread } from '#platform/offThread.js';
 import { unavailable } from '#platform/refusals.js';
+import { languageQuery } from '#rules/common/fields.js';
 import { labelRequest } from '#rules/production/inputs.js';
 import { VIEW_ROLES } from '#rules/production/roles.js';
 import { routesOf } from '../describe.js';
@@ -9,7 +9,6 @@ import { inMarkOrder, membersWhere } from '../memberReads.js';
 import { isAmong } from '../plans.js';
 import { readProject } from '../projects.js';
 import { readShipment } from '../shipmentReads.js';
-import { NOTE_TEXTS } from './noteTexts.js';
 
 /** `writer` names both a file beside this one and its function. */
 async function sendPdf(reply, name, writer, content) {
@@ -54,7 +53,7 @@ export default async function printingRoutes(api) {
     {
       ...printing,
       summary: 'The delivery note as a PDF',
-      querystring: z.object({ language: z.enum(Object.keys(NOTE_TEXTS)).default('en') }),
+      querystring: languageQuery,
     },
     async ({ transact, params, query }, reply) => {
       const note = await transact((ctx) => readNote(ctx, params.id));
