@@ -13,7 +13,7 @@ const t = (...args) => i18next.t(...args);
 
 function print(path, name, options) {
   showToast(t('shipments.print.preparing'));
-  shareDocument(path, `${name.replace(/[/\\]/g, '-')}.pdf`, options).catch(showError);
+  shareDocument(path, `${name}.pdf`, options).catch(showError);
 }
 
 export function printLabels(project, members) {

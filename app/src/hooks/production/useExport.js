@@ -5,8 +5,5 @@ import { shareDocument } from '../../sync/downloads';
 export const useExport = (project) =>
   useMutation({
     mutationFn: (what) =>
-      shareDocument(
-        `/projects/${project.id}/${what}.xlsx`,
-        `${project.code.replace(/[/\\]/g, '-')} ${what}.xlsx`,
-      ),
+      shareDocument(`/projects/${project.id}/${what}.xlsx`, `${project.code} ${what}.xlsx`),
   });
