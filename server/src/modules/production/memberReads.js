@@ -36,6 +36,7 @@ export async function listMembers(ctx, projectId, query) {
     'orderKey',
     'serial',
   ]);
+  // Only now is the caller known, as the sign-in check travels with the query. The policies hid the rows.
   checkProject(ctx, projectId);
   return pageText(page);
 }
