@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { chooseMembers } from '#modules/model/chooseMembers.js';
 import { convertHere } from './convertHere.js';
 import { column, fileOf, ifcFile, ifcText, zipOf } from './fixtures.js';
@@ -92,6 +93,33 @@ test('weight is the sum of the parts, else the assembly’s own figure, else an 
     [150, false],
     [159, false],
   ]);
+});
+
+test('an estimate is the same whichever way each face of a surface is wound', async () => {
+  const corners = Array.from({ length: 8 }, (_, n) =>
+    size.map((side, axis) => ((n >> axis) & 1) * side * 1000),
+  );
+  const sides = ['0231', '4576', '0154', '2673', '0462', '1375'];
+  const surface = (flips) => (step) => {
+    const faces = sides.map((side, at) => {
+      const points = [...side].map((corner) => step.point(corners[corner]));
+      const loop = step.add('IFCPOLYLOOP', flips[at] ? points.reverse() : points);
+      return step.add('IFCFACE', [step.add('IFCFACEOUTERBOUND', loop, '.T.')]);
+    });
+    return step.add('IFCFACEBASEDSURFACEMODEL', [step.add('IFCCONNECTEDFACESET', faces)]);
+  };
+  const windings = fc.sample(fc.tuple(...sides.map(() => fc.boolean())), { seed: 7, numRuns: 30 });
+  const members = await membersOf(windings.map((flips) => ({ solid: surface(flips) })));
+  assert.deepEqual(weights(members), Array(30).fill([78.5, true]));
+});
+
+test('concrete that is named after its steel is weighed as concrete', async () => {
+  const names = ['Stahlbeton C25', 'Steel fibre concrete', '철골철근콘크리트', 'Betonstahl B500'];
+  const members = await membersOf(names.map((material) => ({ size, material })));
+  assert.deepEqual(
+    weights(members).map(([weight]) => weight),
+    [24, 24, 24, 78.5],
+  );
 });
 
 test('weights come out in kilograms whatever unit the file uses or claims', async () => {

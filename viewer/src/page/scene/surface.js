@@ -1,4 +1,5 @@
 // What a shape's triangles say about its surface.
+import { isEvenlyWound } from '../../format/winding.js';
 
 const CREASE_COSINE = Math.cos((35 * Math.PI) / 180);
 
@@ -16,11 +17,6 @@ export function areaVector(positions, a, b, c, out, at = 0) {
   return Math.sqrt(x * x + y * y + z * z);
 }
 
-function scramble(from, to) {
-  const mixed = Math.imul(from + 1, 0x9e3779b1) ^ Math.imul(to + 1, 0x85ebca6b);
-  return Math.imul(mixed ^ (mixed >>> 15), 0xc2b2ae35) >>> 8;
-}
-
 const normal = new Float64Array(3);
 
 /**
@@ -28,21 +24,15 @@ const normal = new Float64Array(3);
  * leave a surface open or mixed; such a surface gets both sides.
  */
 export function outwardTriangles({ positions, indices }) {
-  // A closed, evenly wound surface walks every edge once in each direction, so these cancel.
-  let unmatched = 0;
+  const isEven = isEvenlyWound(indices);
   let volume = 0;
   for (let i = 0; i < indices.length; i += 3) {
-    const a = indices[i];
-    const b = indices[i + 1];
-    const c = indices[i + 2];
-    unmatched += scramble(a, b) + scramble(b, c) + scramble(c, a);
-    unmatched -= scramble(b, a) + scramble(c, b) + scramble(a, c);
-    areaVector(positions, a, b, c, normal);
-    for (let axis = 0; axis < 3; axis++) volume += normal[axis] * positions[a * 3 + axis];
+    areaVector(positions, indices[i], indices[i + 1], indices[i + 2], normal);
+    for (let axis = 0; axis < 3; axis++) volume += normal[axis] * positions[indices[i] * 3 + axis];
   }
-  if (unmatched === 0 && volume > 0) return indices;
+  if (isEven && volume > 0) return indices;
   const reversed = indices.slice().reverse();
-  if (unmatched === 0) return reversed;
+  if (isEven) return reversed;
   const both = new indices.constructor(indices.length * 2);
   both.set(indices);
   both.set(reversed, indices.length);

@@ -1,4 +1,5 @@
 import { formatFingerprint } from '#rules/model/fingerprint.js';
+import { facingsOf } from './facings.js';
 import { areaVectors } from './solid.js';
 import { cross, dot, lengthOf, scaled, subtract } from './transforms.js';
 
@@ -10,15 +11,17 @@ function measure(solid) {
   if (solid.measures) return solid.measures;
   const { positions, indices, size } = solid;
   const faces = areaVectors(positions, indices);
+  const areaAt = (i) => Math.sqrt(faces[i] ** 2 + faces[i + 1] ** 2 + faces[i + 2] ** 2) / 2;
+  const facings = facingsOf(indices, (triangle) => areaAt(triangle * 3));
   const centre = [0, 0, 0];
   let volume = 0;
   let area = 0;
   for (let i = 0; i < indices.length; i += 3) {
-    const faceArea = Math.sqrt(faces[i] ** 2 + faces[i + 1] ** 2 + faces[i + 2] ** 2) / 2;
+    const faceArea = areaAt(i);
     area += faceArea;
     for (let axis = 0; axis < 3; axis++) {
       const a = positions[indices[i] * 3 + axis];
-      volume += (faces[i + axis] * a) / 6;
+      volume += (facings[i / 3] * faces[i + axis] * a) / 6;
       centre[axis] +=
         (faceArea * (a + positions[indices[i + 1] * 3 + axis] + positions[indices[i + 2] * 3 + axis])) / 3;
     }

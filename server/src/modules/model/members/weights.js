@@ -2,9 +2,11 @@ import { FieldReader } from './FieldReader.js';
 import { WHOLE_WEIGHT } from './knownProperties.js';
 
 const STEEL = 7850;
+const CONCRETE = 2400;
 const DENSITIES = [
+  [/(stahl|staal)\w*beton|steel[ -](fib|reinforced)|철골.*콘크리트/i, CONCRETE],
   [/steel|stahl|staal|acier|철골|강재/i, STEEL],
-  [/concrete|beton|béton|콘크리트|^C\d\d\/\d\d/i, 2400],
+  [/concrete|beton|béton|콘크리트|^C\d\d\/\d\d/i, CONCRETE],
   [/alumin|알루미늄/i, 2700],
   [/glass?\b|유리/i, 2500],
   [/timber|wood|holz|hout|bois|\b(pine|spruce|fir|oak|larch)\b|목재|^GL ?\d\d/i, 500],
