@@ -65,6 +65,17 @@ function planDeparture(shipment, onLoad, named, change, who) {
   });
 }
 
+/** Where a queued departure differs from one that reached the server first. Only a person can say which is right. */
+function differences(shipment, onLoad, named) {
+  const leftIds = new Set(idsOf(named));
+  const stayed = onLoad.filter((member) => !member.scannedAt && !leftIds.has(member.id));
+  const missed = named.filter((member) => member.shipmentId !== shipment.id);
+  return [
+    ...stayed.map((member) => resultOf(member, 'refused', 'departed_with_it')),
+    ...missed.map((member) => resultOf(member, 'refused', 'departed_without_it')),
+  ];
+}
+
 const planReversal = (shipment, onLoad, change, who) => ({
   steps: stageSteps(shipment, onLoad, (member) => member.stageBefore, change.reason, who),
   results: onLoad.map((member) => resultOf(member, 'restored')),
@@ -78,7 +89,8 @@ const planReversal = (shipment, onLoad, change, who) => ({
 export function planStatus(shipment, onLoad, named, change, who) {
   const { status } = change;
   const verdict = judgeDistance(statusRankOf(status) - statusRankOf(shipment.status), shipment, change, who);
-  let plan = { steps: [], results: [] };
+  const isSecond = isQueued(change) && change.leftIds && hasLeft(change) && hasLeft(shipment);
+  let plan = { steps: [], results: isSecond ? differences(shipment, onLoad, named) : [] };
   if (verdict === 'unchanged') return plan;
   if (verdict !== 'moved') return refused(verdict);
 

@@ -85,7 +85,9 @@ export function judgeScan(shipment, onLoad, member, change = {}) {
 }
 
 export function planScan(shipment, onLoad, members, change, who) {
-  if (hasLeft(shipment)) return refused('shipment_departed');
+  // A scan that waited for a signal may still confirm what left with the truck.
+  const confirms = isQueued(change) && members.every((member) => member.shipmentId === shipment.id);
+  if (hasLeft(shipment) && !confirms) return refused('shipment_departed');
   const inHand = new Set(members.map((member) => member.id));
   let waiting = onLoad.filter((piece) => !inHand.has(piece.id));
   const [steps, loaded] = [[], []];

@@ -69,6 +69,26 @@ test('a queued departure ships what its author saw leave, whatever the office pl
   assert.equal((await read(dropped)).shipmentId, load.id);
 });
 
+test('a yard that had no signal hears where the office’s earlier departure differs from its own', async () => {
+  const project = await addProject(company, 5);
+  const [scanned, seen, inYard, dropped, extra] = project.ids;
+  const load = await project.plan([scanned, seen, inYard, dropped]);
+  await act(load, 'members', { remove: [dropped] });
+  await depart(load);
+
+  const yard = await yardHand(project);
+  const queued = { seenVersion: load.version };
+  const scan = (memberId, more) => act(load, 'scans', { memberIds: [memberId], ...more }, yard);
+  await assert.rejects(scan(scanned), { code: 'shipment_departed' });
+  await assert.rejects(scan(extra, queued), { code: 'shipment_departed' });
+  assert.deepEqual(outcomes(await scan(scanned, queued)), ['scanned']);
+  assert.deepEqual((await depart(load, { ...queued, leftIds: [seen, dropped] }, yard)).results, [
+    { memberId: inYard, outcome: 'refused', code: 'departed_with_it' },
+    { memberId: dropped, outcome: 'refused', code: 'departed_without_it' },
+  ]);
+  assert.deepEqual((await depart(load, { ...queued, leftIds: [seen, inYard] }, yard)).results, []);
+});
+
 test("another piece of a planned mark swaps in, and another load's member must be taken on purpose", async () => {
   const project = await addProject(company, [
     { mark: 'B-1' },
