@@ -19,7 +19,10 @@ const ENGLISH_REPEATS = [
   ],
 ];
 
-/** Steel is full of what only looks like a date: B-204, 1-2, 3/4 bolts, 12 m, a second coat. */
+// A scale or slope, a site acceptance test, and a day that the to-do is only about.
+const NOT_DUE = [/^1:\d\d$/, /^SAT$/, /\b(yesterday|last|ago)\b/i];
+
+/** Steel is full of what only looks like a date: B-204, 1-2, 3/4 bolts, 12 m, a second coat, a 1:50 scale. */
 function isPlainlyADate({ text, index, start }, line) {
   const isWholeWords =
     /^\s?$/.test(line[index - 1] ?? '') && /^[\s,.]?$/.test(line[index + text.length] ?? '');
@@ -28,11 +31,18 @@ function isPlainlyADate({ text, index, start }, line) {
   const isSpan =
     /^(now|for |within )|\d\s?[a-z]$/i.test(text) || (/\b(seconds?|sec)\b/i.test(text) && !/\d/.test(text));
   const hasDay = start.isCertain('day') || start.isCertain('weekday') || /^next (week|month)$/i.test(text);
-  return isWholeWords && !isFraction && !isSpan && (hasDay || hasTime({ text, start }));
+  const isOther = isFraction || isSpan || NOT_DUE.some((pattern) => pattern.test(text));
+  return isWholeWords && !isOther && (hasDay || hasTime({ text, start }));
 }
 
 const hasTime = ({ text, start }) =>
   start.isCertain('hour') && /\d\s?[ap]\.?m\b|\d:\d\d|noon|in \S+ (hour|min)/i.test(text);
+
+/** With no am or pm, 1:00 to 5:59 is in the working day. */
+function timeOf({ text, start }) {
+  const isAfternoon = start.get('hour') < 12 && /(^|\s)[1-5]:\d\d(?!\s?a\.?m\b)/i.test(text);
+  return `${pad(start.get('hour') + (isAfternoon ? 12 : 0))}:${pad(start.get('minute'))}`;
+}
 
 function readEnglish(line, now, found) {
   let rest = line;
@@ -45,7 +55,7 @@ function readEnglish(line, now, found) {
     const due = `${start.get('year')}-${pad(start.get('month'))}-${pad(start.get('day'))}`;
     if (found[isTimeAlone ? 'time' : 'due'] || !plainDate.safeParse(due).success || due < '2000') continue;
     if (!isTimeAlone) found.due = due;
-    if (hasTime({ text, start })) found.time ??= `${pad(start.get('hour'))}:${pad(start.get('minute'))}`;
+    if (hasTime({ text, start })) found.time ??= timeOf({ text, start });
     rest = `${rest.slice(0, index).replace(/\s(by|on|at|due|until|before)\s*$/i, '')} ${rest.slice(index + text.length)}`;
   }
   return rest;

@@ -13,6 +13,10 @@ const READ = {
   'renew permit in 3 days': 'renew permit|2027-01-09||',
   'invoice 1/25': 'invoice|2027-01-25||',
   'toolbox talk 7:30am': 'toolbox talk|2027-01-06|07:30|',
+  'call site fri 3:30': 'call site|2027-01-08|15:30|',
+  'wide load fri 03:30': 'wide load|2027-01-08|03:30|',
+  'wide load fri 3:30 am': 'wide load|2027-01-08|03:30|',
+  'chase last friday delivery tomorrow': 'chase last friday delivery|2027-01-07||',
   'report every friday 4pm': 'report|2027-01-08|16:00|1 week',
   'grease crane every 2 weeks': 'grease crane|2027-01-06||2 week',
   '내일 오후 3시 현장 전화': '현장 전화|2027-01-07|15:00|',
@@ -44,6 +48,7 @@ const PLAIN = [
     'plate 10x20 t12.5',
     'tomorrow',
   ],
+  ...['check slope 1:20', 'print 1:50 plan', 'SAT report for crane', 'review yesterday report'],
   ...['3시간 양생', '오늘의 작업 정리', '2월 30일 확인', '3일간 건조'],
 ];
 
