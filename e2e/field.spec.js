@@ -117,7 +117,8 @@ test('Acceptance check 9: Offline drawing', async ({ company, page }) => {
   await expect(text(page, 'Outdated')).toHaveCount(0);
   const { width } = await sheet(page).boundingBox();
   await button(page, 'Zoom in').click();
-  expect((await sheet(page).boundingBox()).width).toBe(width * 2);
+  // A sharper canvas replaces this one at any moment.
+  await expect.poll(async () => (await sheet(page).boundingBox())?.width).toBe(width * 2);
 
   company.faults.only = ({ method }) => method !== 'POST';
   await issueDrawing(company.admin, project, 'S-101', '0');
