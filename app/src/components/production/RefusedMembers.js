@@ -1,18 +1,16 @@
+import { compareMarks } from '@portal/rules/production/marks.js';
 import { groupsOf } from '@portal/rules/production/steps.js';
 import { errorText } from '../../helpers/errors';
 import { useProjectStore } from '../../hooks/production/useProjectStore';
 import { Text } from '../Text';
 import { pieceName } from './memberTexts';
 
-const MOST_NAMED = 12;
-
 /** Which members of a queued change the server turned down, by cause. */
 export function RefusedMembers({ projectId, refusals }) {
   const { byId } = useProjectStore(projectId);
   return groupsOf(refusals, ({ code }) => code).map((group) => {
     const members = group.map(({ memberId }) => byId?.(memberId)).filter(Boolean);
-    const names =
-      members.slice(0, MOST_NAMED).map(pieceName).join(', ') + (members.length > MOST_NAMED ? '…' : '');
+    const names = members.map(pieceName).sort(compareMarks).join(', ');
     return (
       <Text key={group[0].code} variant="caption" color="text">
         {names && `${names}: `}
