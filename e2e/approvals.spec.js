@@ -85,6 +85,17 @@ test('Acceptance check 5: Leave balance', async ({ company, page }) => {
   await expect(button(page, 'Withdraw')).toBeVisible();
 });
 
+test('an admin sets a leave balance on a screen that names its owner', async ({ company, page }) => {
+  const { welder } = await leaveOffice(company);
+  const year = new Date().getFullYear();
+  await signIn(page, company.admin, `/leave-balance?userId=${welder.id}`);
+  await expect(page.getByText('Welder', { exact: true })).toBeVisible();
+  await page.getByRole('textbox').fill('12.5');
+  await button(page, 'Save').click();
+  await expect(page.getByText('12.5 days').first()).toBeVisible();
+  expect((await welder.get(`/leave-balances/${welder.id}/${year}`)).remaining).toBe(12.5);
+});
+
 test('Acceptance check 6: Withdraw', async ({ company, page, newDevice }) => {
   const { lead, welder } = await leaveOffice(company);
   const fields = { startDate: '2030-04-05', endDate: '2030-04-05' };

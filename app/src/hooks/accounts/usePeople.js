@@ -18,7 +18,12 @@ export function usePeople({ search = '', ...filters }) {
 }
 
 export const usePerson = (id) =>
-  useQuery({ ...UNKEPT, queryKey: ['people', 'one', id], queryFn: () => peopleApi.read(id) });
+  useQuery({
+    ...UNKEPT,
+    queryKey: ['people', 'one', id],
+    queryFn: () => peopleApi.read(id),
+    enabled: Boolean(id),
+  });
 
 export const useGrantableProjects = () =>
   useQuery({

@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
+import { usePerson } from '../../hooks/accounts/usePeople';
 import { useAbilities, useSession } from '../../hooks/accounts/useSession';
 import { useGrantLeave, useLeaveBalance } from '../../hooks/approvals/useLeave';
 import { useForm } from '../../hooks/useForm';
@@ -40,13 +41,14 @@ export default function LeaveBalanceScreen({ route }) {
   const { user } = useSession();
   const { administer } = useAbilities();
   const userId = route.params?.userId ?? user?.id;
+  const person = usePerson(route.params?.userId);
   const thisYear = new Date().getFullYear();
   const [year, setYear] = useState(thisYear);
   const query = useLeaveBalance(userId, year);
   const years = [thisYear - 1, thisYear, thisYear + 1].map((value) => ({ value, label: String(value) }));
 
   return (
-    <Screen title={t('approvals.balance')} subtitle={route.params?.name} onRefresh={query.refetch}>
+    <Screen title={t('approvals.balance')} subtitle={person.data?.name} onRefresh={query.refetch}>
       <Segments label={t('approvals.year')} options={years} value={year} onChange={setYear} />
       <QueryState query={query}>
         {(balance) => (
