@@ -1,7 +1,7 @@
 import { Pause, Play, X } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatLongDate } from '../../helpers/format';
+import { formatDate, formatLongDate } from '../../helpers/format';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Inline } from '../Inline';
@@ -12,7 +12,6 @@ const TENSES = ['past', 'now', 'future'];
 
 export function ReplayControls({ replay: { day, offset, first, last, playing, goTo, togglePlay }, onClose }) {
   const { t } = useTranslation();
-  const date = formatLongDate(day);
   return (
     <View>
       <Inline>
@@ -23,7 +22,7 @@ export function ReplayControls({ replay: { day, offset, first, last, playing, go
           onPress={togglePlay}
         />
         <View style={styles.texts}>
-          <Text variant="strong">{date}</Text>
+          <Text variant="strong">{formatDate(day)}</Text>
           <Text variant="caption">{t(`model.replay.${TENSES[Math.sign(offset) + 1]}`)}</Text>
         </View>
         {offset !== 0 && <Button compact variant="link" title={t('common.today')} onPress={() => goTo(0)} />}
@@ -32,7 +31,7 @@ export function ReplayControls({ replay: { day, offset, first, last, playing, go
       <StepSlider
         label={t('model.replay.date')}
         value={offset}
-        text={date}
+        text={formatLongDate(day)}
         min={first}
         max={last}
         onChange={goTo}
