@@ -102,6 +102,23 @@ test('An assembly of a column and two plates is framed, outlined and tapped as o
   expect(await tapAt(page, viewer, await placeOf(page, [0, -0.6, 3]))).toBe(SERIALS.column);
 });
 
+test('A panel that opens during a flight does not cover the member, and one after it moves nothing', async ({
+  page,
+}) => {
+  const viewer = await showModel(page, frameFile());
+  await page.evaluate((serial) => {
+    window.viewer.send({ type: 'frame', serials: [serial] });
+    window.viewer.send({ type: 'insets', insets: { bottom: 300 } });
+  }, SERIALS.column);
+  await viewer.settle();
+  expect((await placeOf(page, [0, 0, 0])).y).toBeLessThan(400);
+
+  const { pose } = await viewer.state();
+  await viewer.send({ type: 'insets', insets: { bottom: 0 } });
+  await viewer.settle();
+  expect((await viewer.state()).pose).toEqual(pose);
+});
+
 test('A tap near a thin brace is enough, a long press says so, and a double tap flies there', async ({
   page,
 }) => {

@@ -28,6 +28,7 @@ export class Viewer {
   cut = null;
   framesDrawn = 0;
   #reportedPose = null;
+  #framed = null;
 
   constructor(canvas) {
     this.canvas = canvas;
@@ -75,8 +76,15 @@ export class Viewer {
 
   /** Flies to these members, or else to all that is shown solid; from a named view, or from where it is. */
   frame({ serials, view }) {
+    this.#framed = { serials, view };
     const pose = this.scene && this.#poseFor(serials, VIEWS[view] ?? this.rig.pose);
     if (pose) this.rig.flyTo(pose);
+  }
+
+  /** A panel that opens with a flight is measured just after it starts, so the flight is aimed again. */
+  setInsets(insets) {
+    Object.assign(this.insets, insets);
+    if (this.rig.isFlying) this.frame(this.#framed);
   }
 
   /** The serial and the point under a place in the picture, or within `radius` of it. */

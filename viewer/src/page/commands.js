@@ -45,7 +45,7 @@ export function commandsFor(viewer) {
       }
     },
     frame: (command) => viewer.frame(command),
-    insets: ({ insets }) => Object.assign(viewer.insets, insets),
+    insets: ({ insets }) => viewer.setInsets(insets),
   };
 
   return (command) => {

@@ -15,6 +15,7 @@ export class Rig {
   widestSpan = Infinity;
   #pivot = new Vector3();
   #animation = null;
+  #flight = null;
   #changed;
   #heightOf;
 
@@ -25,6 +26,10 @@ export class Rig {
 
   get isAnimating() {
     return this.#animation !== null;
+  }
+
+  get isFlying() {
+    return this.isAnimating && this.#animation === this.#flight;
   }
 
   /** Advances a flight or a coast to the time `now`. */
@@ -47,7 +52,7 @@ export class Rig {
     const from = this.pose;
     const start = performance.now();
     const duration = matchMedia('(prefers-reduced-motion: reduce)').matches ? 0 : FLIGHT_MS;
-    this.#animation = (now) => {
+    this.#animation = this.#flight = (now) => {
       const done = now >= start + duration;
       this.pose = done
         ? pose
