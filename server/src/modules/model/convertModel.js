@@ -28,10 +28,12 @@ export async function convertModel({ path, choices, onProgress, signal, limits: 
       timer = setTimeout(() => reject(new ModelError('out-of-time', { minutes })), limits.ms);
       abort = () => reject(signal.reason);
       signal?.addEventListener('abort', abort);
-      child.on('message', ({ progress, result, refusal, fault }) => {
+      const members = [];
+      child.on('message', ({ progress, batch, result, refusal, fault }) => {
         if (refusal) reject(new ModelError(...refusal));
         else if (fault) reject(new Error(fault));
-        else if (result) resolve(result);
+        else if (batch) members.push(...batch);
+        else if (result) resolve({ ...result, members });
         else onProgress?.(progress);
       });
       child.on('error', reject);
